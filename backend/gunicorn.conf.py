@@ -1,0 +1,23 @@
+"""Gunicorn configuration. Do not add `preload_app`: psycopg would block the gevent loop."""
+
+from typing import Any
+
+import gevent
+
+wsgi_app = "chalkline.wsgi:app"
+bind = "127.0.0.1:4000"
+worker_class = "gevent"
+worker_connections = 5000
+graceful_timeout = 5
+keepalive = 75
+control_socket_disable = True
+
+
+def pre_request(_worker: object, request: Any) -> None:  # noqa: ANN401
+    # WebSocket compression allocates zlib buffers per connection, which grows RSS.
+    request.headers = [
+        (name, value) for name, value in request.headers if name != "SEC-WEBSOCKET-EXTENSIONS"
+    ]
+    # Without a yield, a keep-alive connection reacquires a pooled database connection ahead of
+    # the requests that already wait for one.
+    gevent.sleep(0.001)

@@ -1,0 +1,41 @@
+"""Access tokens: signed, short-lived references to an `AuthSession`."""
+
+from dataclasses import dataclass
+from datetime import UTC, datetime, timedelta
+from uuid import UUID
+
+import jwt
+
+from chalkline.common.clock import get_current_time
+from chalkline.common.errors import UnauthorizedError
+from chalkline.settings import get_settings
+
+ACCESS_TOKEN_LIFETIME_SECONDS = 15 * 60
+ALGORITHM = "HS256"
+
+
+@dataclass(frozen=True)
+class AccessTokenClaims:
+    auth_session_id: UUID
+    expires_at: datetime
+
+
+def create_access_token(auth_session_id: UUID) -> str:
+    expires_at = get_current_time() + timedelta(seconds=ACCESS_TOKEN_LIFETIME_SECONDS)
+    claims = {"sid": str(auth_session_id), "exp": expires_at}
+    return jwt.encode(claims, _load_signing_key(), ALGORITHM)
+
+
+def decode_access_token(access_token: str) -> AccessTokenClaims:
+    """Return the claims of `access_token`. Raise `UnauthorizedError` if invalid or expired."""
+    try:
+        claims = jwt.decode(
+            access_token, _load_signing_key(), [ALGORITHM], {"require": ["sid", "exp"]}
+        )
+    except jwt.InvalidTokenError:
+        raise UnauthorizedError from None
+    return AccessTokenClaims(UUID(claims["sid"]), datetime.fromtimestamp(claims["exp"], UTC))
+
+
+def _load_signing_key() -> jwt.Key:
+    return jwt.Key.load(get_settings().secret_key.get_secret_value(), ALGORITHM)

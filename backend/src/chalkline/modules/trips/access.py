@@ -1,0 +1,37 @@
+from uuid import UUID
+
+from sqlalchemy import bindparam, select
+from sqlalchemy.orm import contains_eager
+
+from chalkline.common.current_user import CurrentUser, Role
+from chalkline.common.errors import NotFoundError
+from chalkline.infra.database import get_session
+from chalkline.modules.trips.models import Trip
+
+SELECT_TRIP = (
+    select(Trip)
+    .join(Trip.route)
+    .options(contains_eager(Trip.route))
+    .where(Trip.id == bindparam("trip_id"))
+)
+LOCK_TRIP = SELECT_TRIP.with_for_update(of=Trip, key_share=True)
+
+
+def is_trip_driver(user: CurrentUser, trip: Trip) -> bool:
+    """Return whether `user` drives the route of `trip` or started `trip`."""
+    return user.has_role(Role.DRIVER) and user.id in {trip.route.driver_id, trip.started_by}
+
+
+def get_readable_trip(user: CurrentUser, trip_id: UUID) -> Trip:
+    return _authorize_trip(user, get_session().scalar(SELECT_TRIP, {"trip_id": trip_id}))
+
+
+def get_writable_trip(user: CurrentUser, trip_id: UUID) -> Trip:
+    """Return the trip with its row locked, which serializes all writes to it."""
+    return _authorize_trip(user, get_session().scalar(LOCK_TRIP, {"trip_id": trip_id}))
+
+
+def _authorize_trip(user: CurrentUser, trip: Trip | None) -> Trip:
+    if trip is None or not (user.has_role(Role.ADMIN) or is_trip_driver(user, trip)):
+        raise NotFoundError
+    return trip

@@ -1,0 +1,117 @@
+"""Records and voids riders' events. Callers hold the trip's row lock (`get_writable_trip`)."""
+
+from collections.abc import Iterable, Sequence
+from dataclasses import dataclass
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import bindparam, or_, select
+
+from chalkline.common.current_user import CurrentUser
+from chalkline.common.errors import NotFoundError, ValidationError
+from chalkline.infra.database import get_session
+from chalkline.modules.students.models import Student
+from chalkline.modules.trips.access import is_trip_driver
+from chalkline.modules.trips.models import Rider, Trip, TripEvent, TripEventKind, TripStatus
+from chalkline.modules.trips.schemas import RecordTripEventRequest
+from chalkline.modules.trips.service import TripNotStartedError, reactivate_trip
+from chalkline.modules.trips.transitions import RiderState, get_rider_state, is_transition_allowed
+
+INVALID_TRANSITION_MESSAGES = {
+    RiderState.UNMARKED: "Mark this student boarded before marking them dropped.",
+    RiderState.ABSENT: "This student is marked absent. Mark them boarded first.",
+    RiderState.BOARDED: "This student is on board. Undo that before marking them absent.",
+    RiderState.DROPPED: "This student has already been dropped off.",
+}
+
+SELECT_RIDER = select(Rider.student_id).where(
+    Rider.trip_id == bindparam("trip_id"), Rider.student_id == bindparam("student_id")
+)
+SELECT_RELATED_EVENTS = select(TripEvent).where(
+    TripEvent.trip_id == bindparam("trip_id"),
+    or_(TripEvent.student_id == bindparam("student_id"), TripEvent.id == bindparam("event_id")),
+)
+
+
+@dataclass(frozen=True)
+class RecordedEvent:
+    """`event` is the rider's effective event of the requested kind, if there is one."""
+
+    event: TripEvent | None
+    is_new: bool
+
+
+def record_trip_event(
+    trip: Trip, user: CurrentUser, request: RecordTripEventRequest
+) -> RecordedEvent:
+    """Record an event. A repeated event id or rider state changes nothing."""
+    _validate_trip_status(trip, user)
+    events = _list_related_events(trip, request.student_id, request.id)
+    state = _get_state(events)
+    if state.value == request.kind.value or any(event.id == request.id for event in events):
+        matches = (event for event in events if event.kind is request.kind and not event.voided_at)
+        return RecordedEvent(next(matches, None), is_new=False)
+    if not is_transition_allowed(state, request.kind):
+        raise ValidationError(INVALID_TRANSITION_MESSAGES[state], code="invalid_transition")
+    if not events:
+        _ensure_rider(trip, request.student_id, request.kind)
+
+    event = TripEvent(trip_id=trip.id, recorded_by=user.id, **request.model_dump(by_alias=False))
+    get_session().add(event)
+    if trip.status is TripStatus.ENDED and event.kind is TripEventKind.BOARDED:
+        reactivate_trip(trip)
+    return RecordedEvent(event, is_new=True)
+
+
+def undo_trip_event(
+    trip: Trip, user: CurrentUser, event_id: UUID, *, voided_at: datetime
+) -> TripEvent | None:
+    """Void and return event `event_id`. Return None if it is unknown or already voided."""
+    _validate_trip_status(trip, user)
+    event = get_session().get(TripEvent, {"trip_id": trip.id, "id": event_id})
+    if event is None or event.voided_at:
+        return None
+    events = _list_related_events(trip, event.student_id, event_id)
+    if _get_state(events).value != event.kind.value:
+        raise ValidationError(
+            "This student has a later mark. Undo that one first.", code="event_not_latest"
+        )
+
+    event.voided_at = voided_at
+    if trip.status is TripStatus.ENDED and _get_state(events) is RiderState.BOARDED:
+        reactivate_trip(trip)
+    return event
+
+
+def _validate_trip_status(trip: Trip, user: CurrentUser) -> None:
+    """An ended trip still accepts its driver's events, which may have been queued offline."""
+    if trip.status is TripStatus.PLANNED:
+        raise TripNotStartedError
+    if trip.status is TripStatus.ENDED and not is_trip_driver(user, trip):
+        raise ValidationError("This trip has ended.", code="trip_ended")
+
+
+def _list_related_events(trip: Trip, student_id: UUID, event_id: UUID) -> Sequence[TripEvent]:
+    """Return the events of `trip`, voided or not, that have `student_id` or `event_id`."""
+    parameters = {"trip_id": trip.id, "student_id": student_id, "event_id": event_id}
+    return get_session().scalars(SELECT_RELATED_EVENTS, parameters).all()
+
+
+def _get_state(events: Iterable[TripEvent]) -> RiderState:
+    return get_rider_state(event.kind for event in events if event.voided_at is None)
+
+
+def _ensure_rider(trip: Trip, student_id: UUID, kind: TripEventKind) -> None:
+    """Add the student to `trip` if on its route or, for BOARDED, anywhere in the school."""
+    session = get_session()
+    if session.scalar(SELECT_RIDER, {"trip_id": trip.id, "student_id": student_id}):
+        return
+    student = session.get(Student, student_id)
+    if student is None:
+        raise NotFoundError
+    is_on_route = student.route_id == trip.route_id
+    if not is_on_route and kind is not TripEventKind.BOARDED:
+        raise ValidationError("This student is no longer on this route.", code="not_a_rider")
+    stop_id = student.stop_id if is_on_route else None
+    session.add(Rider(trip_id=trip.id, student_id=student_id, stop_id=stop_id))
+    session.flush()

@@ -1,0 +1,3 @@
+import { createEslintConfig } from '@chalkline/config/eslint';
+
+export default createEslintConfig(import.meta.dirname);
