@@ -1,0 +1,29 @@
+"""The two schools of the development database."""
+
+from collections.abc import Callable
+
+from chalkline.common.current_user import Plan
+from dev.server.seed.accounts import DEMO_SCHOOL, EMPTY_SCHOOL, seed_school, seed_users
+from dev.server.seed.branding import seed_branding
+from dev.server.seed.demo_school import DemoSchool
+from dev.server.seed.people import seed_people
+from dev.server.seed.transport import seed_transport
+
+DEMO_SEED_STEPS: list[Callable[[DemoSchool], None]] = [
+    seed_branding,
+    seed_people,
+    seed_transport,
+]
+
+
+def create_demo_school(code: str, time_zone: str) -> None:
+    demo = DemoSchool(seed_school(DEMO_SCHOOL.name, code, time_zone, Plan.PLUS))
+    # Seven school days give every screen content at weekends too.
+    demo.school.school_weekdays = [1, 2, 3, 4, 5, 6, 7]
+    for seed_step in DEMO_SEED_STEPS:
+        seed_step(demo)
+
+
+def create_empty_school(code: str, time_zone: str) -> None:
+    seed_school(EMPTY_SCHOOL.name, code, time_zone, Plan.FREE)
+    seed_users(EMPTY_SCHOOL.accounts)
