@@ -1,0 +1,12 @@
+import type { Account } from './auth/auth.store';
+import type { OperationId } from './cache/query-client';
+import type { WriteDefinition } from './queue/write-definition';
+
+/** What one API domain contributes to a user session. */
+export interface Domain {
+  writes?: readonly WriteDefinition[];
+  /** Queries that stay on the phone for the screens that work offline. */
+  persistedOperations?: readonly OperationId[];
+  /** Fetches what those screens need. Runs at sign-in, on foregrounding and on reconnection. */
+  prefetchQueries?(account: Account): Promise<void>;
+}

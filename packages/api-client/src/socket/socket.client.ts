@@ -1,0 +1,88 @@
+import { io, type Socket } from 'socket.io-client';
+
+import { getAccessToken, replaceAccessToken } from '../auth/tokens';
+import { getRetryDelayMs } from '../backoff';
+import { getApiConfig } from '../config';
+import { REQUEST_TIMEOUT_MS } from '../http/public-client';
+import { useConnectivityStore } from './connectivity.store';
+
+/**
+ * The user session's one socket. It replaces socket.io's own reconnection, which gives up when the
+ * server closes or refuses the connection, as it does whenever a token expires.
+ */
+export class SocketClient {
+  readonly socket: Socket;
+  private isEnabled = false;
+  private isConnecting = false;
+  private failureCount = 0;
+  private accessToken = '';
+  private isTokenRejected = false;
+  private retryTimer: ReturnType<typeof setTimeout> | undefined;
+
+  constructor() {
+    this.socket = io(getApiConfig().baseUrl, {
+      transports: ['websocket'],
+      autoConnect: false,
+      forceNew: true,
+      reconnection: false,
+      timeout: REQUEST_TIMEOUT_MS,
+    });
+    this.socket.on('connect', () => this.handleConnect());
+    this.socket.on('connect_error', ({ message }) => this.handleFailure(message));
+    this.socket.on('disconnect', () => this.scheduleConnect(0));
+  }
+
+  /** Connects unless the socket is connected or connecting, and reconnects until `disconnect`. */
+  connect(): void {
+    this.isEnabled = true;
+    if (!this.socket.connected && !this.isConnecting) {
+      clearTimeout(this.retryTimer);
+      this.isConnecting = true;
+      this.openSocket().catch(() => this.handleFailure('token_unavailable'));
+    }
+  }
+
+  disconnect(): void {
+    this.isEnabled = false;
+    this.isConnecting = false;
+    clearTimeout(this.retryTimer);
+    this.socket.disconnect();
+  }
+
+  private async openSocket(): Promise<void> {
+    this.accessToken = await (this.isTokenRejected
+      ? replaceAccessToken(this.accessToken)
+      : getAccessToken());
+    if (this.isEnabled) {
+      this.socket.auth = { token: this.accessToken };
+      this.socket.connect();
+    }
+  }
+
+  private handleConnect(): void {
+    this.isConnecting = false;
+    this.isTokenRejected = false;
+    this.failureCount = 0;
+    useConnectivityStore.setState({ isSocketDown: false });
+  }
+
+  private handleFailure(errorCode: string): void {
+    if (!this.isEnabled) {
+      return;
+    }
+    this.socket.disconnect();
+    this.failureCount += 1;
+    this.isTokenRejected = errorCode === 'unauthorized';
+    // A refused token proves that the server is reachable.
+    useConnectivityStore.setState({ isSocketDown: !this.isTokenRejected });
+    this.scheduleConnect(getRetryDelayMs(this.failureCount));
+  }
+
+  private scheduleConnect(delayMs: number): void {
+    this.isConnecting = false;
+    if (this.isEnabled) {
+      clearTimeout(this.retryTimer);
+      this.retryTimer = setTimeout(() => this.connect(), delayMs);
+    }
+  }
+}

@@ -1,0 +1,89 @@
+import { beforeEach, jest } from '@jest/globals';
+import axios, { AxiosError, type InternalAxiosRequestConfig } from 'axios';
+import { EventEmitter } from 'node:events';
+
+export const MOCK_SERVER_URL = 'http://127.0.0.1:1';
+
+interface MockRequest {
+  /** Such as "GET /account". */
+  route: string;
+  query: Record<string, string>;
+  body: unknown;
+  headers: InternalAxiosRequestConfig['headers'];
+}
+type MockResponse = [status: number, body: unknown];
+type Handler = (request: MockRequest) => MockResponse | Promise<MockResponse>;
+
+class MockSocket extends EventEmitter {
+  connected = false;
+
+  connect() {
+    this.connected = true;
+    this.emit('connect');
+  }
+
+  disconnect() {
+    this.connected = false;
+  }
+}
+
+/** Answers the API client's requests in memory. A route without a handler is a network error. */
+class MockServer {
+  requests: MockRequest[] = [];
+  /** `socket.emit` delivers an event to the app. */
+  socket = new MockSocket();
+  private handlers = new Map<string, Handler>();
+
+  reset() {
+    this.requests = [];
+    this.handlers.clear();
+  }
+
+  createSocket() {
+    this.socket = new MockSocket();
+    return this.socket;
+  }
+
+  handle(route: string, handler: Handler) {
+    this.handlers.set(route, handler);
+  }
+
+  respond(route: string, body: unknown) {
+    this.handle(route, () => [200, body]);
+  }
+
+  reject(route: string, status: number, message = 'Refused.', fields = {}) {
+    this.handle(route, () => [status, { code: 'refused', message, fields }]);
+  }
+
+  listRequests(route: string) {
+    return this.requests.filter((request) => request.route === route);
+  }
+
+  async dispatchRequest(config: InternalAxiosRequestConfig) {
+    const { pathname, searchParams } = new URL(config.url ?? '');
+    const request = {
+      route: `${config.method?.toUpperCase()} ${pathname.replace('/api/v1', '')}`,
+      query: Object.fromEntries(searchParams),
+      body: typeof config.data === 'string' ? JSON.parse(config.data) : config.data,
+      headers: config.headers.concat(),
+    };
+    this.requests.push(request);
+    const handler = this.handlers.get(request.route);
+    if (!handler) {
+      throw new AxiosError(`No handler for ${request.route}`, AxiosError.ERR_NETWORK, config);
+    }
+    const [status, data] = await handler(request);
+    const response = { status, data, config, headers: {}, statusText: '' };
+    if (status >= 400) {
+      throw new AxiosError(`Status ${status}`, undefined, config, undefined, response);
+    }
+    return response;
+  }
+}
+
+export const mockServer = new MockServer();
+
+axios.defaults.adapter = (config) => mockServer.dispatchRequest(config);
+jest.mock('socket.io-client', () => ({ io: () => mockServer.createSocket() }));
+beforeEach(() => mockServer.reset());
