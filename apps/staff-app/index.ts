@@ -1,0 +1,12 @@
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+
+import { nativeAdapters } from './src/adapters/native';
+import { AppRoot } from './src/AppRoot';
+
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+if (!apiUrl) {
+  throw new Error('EXPO_PUBLIC_API_URL was not set when this bundle was built.');
+}
+
+registerRootComponent(() => createElement(AppRoot, { apiUrl, adapters: nativeAdapters }));

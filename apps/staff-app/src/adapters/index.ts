@@ -1,0 +1,28 @@
+import type { TokenStore } from '@chalkline/api-client';
+import { createContext, use, type ComponentType } from 'react';
+
+import type { DateTimePickerProps } from './date-time-picker';
+import type { MapAdapter } from './map';
+import type { NetworkAdapter } from './network';
+
+export type * from './date-time-picker';
+export * from './map';
+export type * from './network';
+
+/** Everything that the app needs from the device and that cannot run everywhere. */
+export interface Adapters {
+  tokenStore: TokenStore;
+  network: NetworkAdapter;
+  map: MapAdapter;
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+}
+
+export const AdaptersContext = createContext<Adapters | null>(null);
+
+export function useAdapters(): Adapters {
+  const adapters = use(AdaptersContext);
+  if (!adapters) {
+    throw new Error('useAdapters was called outside AdaptersContext.');
+  }
+  return adapters;
+}

@@ -1,0 +1,82 @@
+import { IconButton, Row, spacing, Stack, Text, useTheme } from '@chalkline/ui';
+import { useNavigation } from '@react-navigation/native';
+import { CaretLeftIcon } from 'phosphor-react-native/src/icons/CaretLeft';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { ConnectionBanner } from './ConnectionBanner';
+
+export interface ScreenProps extends PropsWithChildren {
+  title: string;
+  subtitle?: string;
+  /** `IconButton`s at the end of the header. */
+  actions?: ReactNode;
+  /** The main action. It stays at the bottom, above the keyboard. */
+  footer?: ReactNode;
+}
+
+/** The frame of every signed-in screen: safe areas, header, connection banner and footer. */
+export function Screen({ title, subtitle, actions, footer, children }: ScreenProps): ReactNode {
+  const { palette } = useTheme();
+  const insets = useSafeAreaInsets();
+  const navigation = useNavigation();
+  const isTab = navigation.getState()?.type === 'tab';
+  // The tab bar already covers the bottom inset.
+  const bottomInset = isTab ? 0 : insets.bottom;
+
+  return (
+    <View
+      style={[
+        styles.screen,
+        { backgroundColor: palette.background, paddingTop: insets.top },
+        !footer && { paddingBottom: bottomInset },
+      ]}
+    >
+      <Stack style={styles.header}>
+        <Row>
+          {!isTab && (
+            <IconButton
+              icon={CaretLeftIcon}
+              accessibilityLabel="Back"
+              onPress={navigation.goBack}
+            />
+          )}
+          <Stack gap="none" isFlexible>
+            <Text variant={isTab ? 'title' : 'section'} role="heading" numberOfLines={2}>
+              {title}
+            </Text>
+            {subtitle ? <Text variant="detail">{subtitle}</Text> : null}
+          </Stack>
+          {actions && <Row gap="sm">{actions}</Row>}
+        </Row>
+        <ConnectionBanner />
+      </Stack>
+      <View style={styles.screen}>{children}</View>
+      {footer && (
+        <KeyboardStickyView
+          offset={{ opened: bottomInset }}
+          style={[
+            styles.footer,
+            { backgroundColor: palette.surface, borderColor: palette.border },
+            { paddingBottom: bottomInset + spacing.md },
+          ]}
+        >
+          {footer}
+        </KeyboardStickyView>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  header: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  footer: {
+    gap: spacing.sm,
+    paddingTop: spacing.md,
+    paddingHorizontal: spacing.lg,
+    borderTopWidth: 1,
+  },
+});

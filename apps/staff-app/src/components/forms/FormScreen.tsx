@@ -1,0 +1,92 @@
+import { useIsOffline, type WriteResult } from '@chalkline/api-client';
+import { Button, Stack, Text, useToast, type Hue } from '@chalkline/ui';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
+
+import { Screen, type ScreenProps } from '../Screen';
+import { ScrollContent } from '../ScrollContent';
+import { getResultMessage } from '../use-write-action';
+import { createSubmitHandler } from './create-submit-handler';
+import { FormError } from './FormError';
+import { useDiscardGuard } from './use-discard-guard';
+
+interface FormScreenProps<Values extends FieldValues, Response> extends Omit<
+  ScreenProps,
+  'footer'
+> {
+  form: UseFormReturn<Values>;
+  submitLabel: string;
+  successMessage: string;
+  onSubmit(values: Values): Promise<WriteResult<Response>>;
+  /** Leaves the screen after a submit. The default goes back. */
+  onFinish?(result: WriteResult<Response>): void;
+  /** Keeps the submit button enabled without a connection. */
+  worksOffline?: boolean;
+  hue?: Hue;
+}
+
+/** An editor: it shows errors at their fields, confirms a save and guards unsaved changes. */
+export function FormScreen<Values extends FieldValues, Response>({
+  form,
+  submitLabel,
+  successMessage,
+  onSubmit,
+  onFinish,
+  worksOffline = false,
+  hue,
+  children,
+  ...screenProps
+}: FormScreenProps<Values, Response>): ReactNode {
+  const navigation = useNavigation();
+  const showToast = useToast();
+  const isBlocked = useIsOffline() && !worksOffline;
+  const { isDirty, isSubmitting, errors } = useFormState({ control: form.control });
+  const [result, setResult] = useState<WriteResult<Response> | null>(null);
+  const submitForm = createSubmitHandler(form, async (values) => setResult(await onSubmit(values)));
+  const hasFieldErrors = Object.keys(errors).some((name) => name !== 'root');
+
+  useDiscardGuard(isDirty && !result);
+
+  const finishEditing = useEffectEvent((finalResult: WriteResult<Response>) => {
+    showToast(getResultMessage(finalResult, successMessage));
+    if (onFinish) {
+      onFinish(finalResult);
+    } else {
+      navigation.goBack();
+    }
+  });
+  // An effect, because the discard guard must be off before the screen closes.
+  useEffect(() => {
+    if (result) {
+      finishEditing(result);
+    }
+  }, [result]);
+
+  return (
+    <Screen
+      {...screenProps}
+      footer={
+        <>
+          <FormError control={form.control} />
+          {hasFieldErrors && (
+            <Text variant="detail" hue="error" align="center">
+              Fix the details marked in red.
+            </Text>
+          )}
+          <Button
+            label={submitLabel}
+            hue={hue}
+            isLoading={isSubmitting}
+            isDisabled={isBlocked || result !== null}
+            onPress={submitForm}
+          />
+        </>
+      }
+    >
+      <ScrollContent>
+        <Stack gap="lg">{children}</Stack>
+      </ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,98 @@
+import type { TripEventKind, TripStatus } from '@chalkline/api-client';
+import type { RiderStatus } from '@chalkline/api-client/trips';
+import { Banner, Button, GroupItem, Pill, Row, spacing, Stack, Text } from '@chalkline/ui';
+import { useNavigation } from '@react-navigation/native';
+import isEqual from 'fast-deep-equal';
+import { WarningIcon } from 'phosphor-react-native/src/icons/Warning';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import { joinDetails } from '../../formatting/details';
+import { MarkControls, MarkStatus } from './MarkControls';
+import { EVENT_STYLES } from './trip-text';
+import type { TripActions } from './use-trip-actions';
+
+/** Below this window width, at the user's font scale, the controls get a line of their own. */
+const MIN_SINGLE_LINE_WIDTH = 360;
+
+interface RiderRowProps {
+  status: RiderStatus;
+  tripStatus: TripStatus;
+  mainKind: TripEventKind;
+  isLast: boolean;
+  actions: TripActions;
+}
+
+/** One student with their mark. Props are compared by value, so a mark re-renders no other row. */
+export const RiderRow = memo(function RiderRow({
+  status,
+  tripStatus,
+  mainKind,
+  isLast,
+  actions,
+}: RiderRowProps): ReactNode {
+  const { rider, latestEvent, rejectedKinds } = status;
+  const navigation = useNavigation();
+  const { width, fontScale } = useWindowDimensions();
+  const isActive = tripStatus === 'active';
+  const isStacked = isActive && width / fontScale < MIN_SINGLE_LINE_WIDTH;
+  const controls = isActive && (
+    <MarkControls
+      status={status}
+      mainKind={mainKind}
+      isFullWidth={isStacked}
+      onMark={(kind) => actions.markRider(rider, kind)}
+    />
+  );
+
+  return (
+    <GroupItem isFirst={false} isLast={isLast}>
+      <Stack gap="sm" style={styles.row}>
+        <Row gap="sm">
+          <Stack gap="none" isFlexible>
+            <Text variant="rowTitle">{rider.fullName}</Text>
+            <Row gap="xs" style={isActive && styles.detailLine}>
+              <Text variant="detail" style={styles.detail}>
+                {joinDetails(rider.className, rider.transportNote)}
+              </Text>
+              {isActive && latestEvent && (
+                <Button
+                  label="Undo"
+                  accessibilityLabel={`Undo ${latestEvent.kind} for ${rider.fullName}`}
+                  variant="text"
+                  size="small"
+                  onPress={() => actions.undoEvent(rider, latestEvent)}
+                  style={styles.undoButton}
+                />
+              )}
+            </Row>
+          </Stack>
+          {!isStacked && controls}
+          {tripStatus === 'ended' &&
+            (latestEvent ? (
+              <MarkStatus fullName={rider.fullName} event={latestEvent} />
+            ) : (
+              <Pill hue="neutral" label="No mark" />
+            ))}
+        </Row>
+        {isStacked && controls}
+        {rejectedKinds.length > 0 && (
+          <Banner
+            hue="error"
+            icon={WarningIcon}
+            message={`Not saved: ${rejectedKinds.map((kind) => EVENT_STYLES[kind].label).join(', ')}`}
+            onPress={() => navigation.navigate('UnsentChanges')}
+          />
+        )}
+      </Stack>
+    </GroupItem>
+  );
+}, isEqual);
+
+const styles = StyleSheet.create({
+  row: { paddingLeft: spacing.lg, paddingRight: spacing.md, paddingVertical: spacing.md },
+  // Reserves the height of Undo, so that a mark does not move the rows below.
+  detailLine: { minHeight: 44, marginVertical: -spacing.xs },
+  detail: { flex: 1 },
+  undoButton: { paddingHorizontal: spacing.xs },
+});

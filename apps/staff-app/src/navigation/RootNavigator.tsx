@@ -1,0 +1,77 @@
+import { AccountContext, useAuthStore, useLifecycleStore } from '@chalkline/api-client';
+import { ConfirmationProvider, Stack, useTheme } from '@chalkline/ui';
+import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect, useMemo, type ReactNode } from 'react';
+
+import { SchoolCodeScreen } from '../features/account/SchoolCodeScreen';
+import { SignInScreen } from '../features/account/SignInScreen';
+import { TemporaryPasswordScreen } from '../features/account/TemporaryPasswordScreen';
+import { navigationRef } from './navigation-ref';
+import { SignedInStack } from './SignedInStack';
+
+interface RootNavigatorProps {
+  signInFooter: ReactNode;
+}
+
+/** Shows the sign-in steps, or the signed-in screens, according to the auth state. */
+export function RootNavigator({ signInFooter }: RootNavigatorProps): ReactNode {
+  const account = useAuthStore((state) => state.account);
+  const theme = useNavigationTheme();
+  useEffect(() => SplashScreen.hide(), []);
+
+  return (
+    <AccountContext value={account}>
+      {/* The key discards one user's navigation state and open sheets before the next user's. */}
+      <NavigationContainer
+        key={account?.user.id}
+        ref={navigationRef}
+        theme={theme}
+        documentTitle={{ enabled: false }}
+      >
+        <ConfirmationProvider>
+          <Stack isFlexible style={{ backgroundColor: theme.colors.background }}>
+            <CurrentStep signInFooter={signInFooter} />
+          </Stack>
+        </ConfirmationProvider>
+      </NavigationContainer>
+    </AccountContext>
+  );
+}
+
+function CurrentStep({ signInFooter }: RootNavigatorProps): ReactNode {
+  const user = useAuthStore((state) => state.account?.user);
+  const school = useAuthStore((state) => state.rememberedSchool);
+  const sessionUserId = useLifecycleStore((state) => state.session?.userId);
+
+  if (user?.mustChangePassword) {
+    return <TemporaryPasswordScreen />;
+  }
+  if (user) {
+    return sessionUserId === user.id && <SignedInStack />;
+  }
+  return school ? (
+    <SignInScreen school={school} footer={signInFooter} />
+  ) : (
+    <SchoolCodeScreen footer={signInFooter} />
+  );
+}
+
+function useNavigationTheme(): Theme {
+  const { dark, palette, hues } = useTheme();
+  return useMemo(
+    () => ({
+      dark,
+      fonts: DefaultTheme.fonts,
+      colors: {
+        primary: hues.primary.color,
+        background: palette.background,
+        card: palette.surface,
+        text: palette.text,
+        border: palette.border,
+        notification: hues.error.fill,
+      },
+    }),
+    [dark, palette, hues],
+  );
+}

@@ -1,0 +1,15 @@
+import { accountScreens } from '../features/account/screens';
+import { homeScreens } from '../features/home/screens';
+import { moreScreens } from '../features/more/screens';
+import { tripScreens } from '../features/trips/screens';
+import { unsentChangeScreens } from '../features/unsent-changes/screens';
+import type { ScreenDefinition } from './screen-definition';
+
+/** Every signed-in screen. More lists its rows in this order. */
+export const SCREENS: readonly ScreenDefinition[] = [
+  ...homeScreens,
+  ...tripScreens,
+  ...unsentChangeScreens,
+  ...accountScreens,
+  ...moreScreens,
+];
