@@ -1,5 +1,6 @@
 import type { Adapters } from '@chalkline/staff-app/adapters';
 
+import { FakeLocation } from './fake-location';
 import { FakeNetwork } from './fake-network';
 import { fakeTokenStore } from './fake-token-store';
 import { FakeDateTimePicker } from './FakeDateTimePicker';
@@ -7,6 +8,7 @@ import { FakeMap } from './FakeMap';
 
 export interface FakeAdapters extends Adapters {
   network: FakeNetwork;
+  location: FakeLocation;
 }
 
 export function createFakeAdapters(): FakeAdapters {
@@ -14,6 +16,8 @@ export function createFakeAdapters(): FakeAdapters {
     tokenStore: fakeTokenStore,
     network: new FakeNetwork(),
     map: { isAvailable: true, MapView: FakeMap },
+    location: new FakeLocation(),
+    openSettings: async () => console.info('A phone would open its settings now.'),
     DateTimePicker: FakeDateTimePicker,
   };
 }

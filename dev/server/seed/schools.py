@@ -7,12 +7,14 @@ from dev.server.seed.accounts import DEMO_SCHOOL, EMPTY_SCHOOL, seed_school, see
 from dev.server.seed.branding import seed_branding
 from dev.server.seed.demo_school import DemoSchool
 from dev.server.seed.people import seed_people
+from dev.server.seed.reminders import seed_reminders
 from dev.server.seed.transport import seed_transport
 
 DEMO_SEED_STEPS: list[Callable[[DemoSchool], None]] = [
     seed_branding,
     seed_people,
     seed_transport,
+    seed_reminders,
 ]
 
 

@@ -2,10 +2,12 @@ import type { TokenStore } from '@chalkline/api-client';
 import { createContext, use, type ComponentType } from 'react';
 
 import type { DateTimePickerProps } from './date-time-picker';
+import type { LocationAdapter } from './location';
 import type { MapAdapter } from './map';
 import type { NetworkAdapter } from './network';
 
 export type * from './date-time-picker';
+export type * from './location';
 export * from './map';
 export type * from './network';
 
@@ -14,6 +16,9 @@ export interface Adapters {
   tokenStore: TokenStore;
   network: NetworkAdapter;
   map: MapAdapter;
+  location: LocationAdapter;
+  /** Opens this app's page in the phone's settings. */
+  openSettings(): Promise<void>;
   DateTimePicker: ComponentType<DateTimePickerProps>;
 }
 

@@ -1,4 +1,7 @@
+import { Linking } from 'react-native';
+
 import type { Adapters } from '..';
+import { nativeLocation } from './location';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
 import { nativeMap } from './NativeMap';
 import { nativeNetwork } from './network';
@@ -8,5 +11,7 @@ export const nativeAdapters: Adapters = {
   tokenStore: nativeTokenStore,
   network: nativeNetwork,
   map: nativeMap,
+  location: nativeLocation,
+  openSettings: () => Linking.openSettings(),
   DateTimePicker: NativeDateTimePicker,
 };

@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { formatLongDate } from '../../formatting/dates';
+import { TimetableHomeCard } from '../timetable/TimetableHomeCard';
 import { RouteHomeCard } from '../trips/RouteHomeCard';
 import { formatGreeting } from './greeting';
 
@@ -17,6 +18,7 @@ export function HomeScreen(): ReactNode {
   return (
     <Screen title={formatGreeting(now.time, user.displayName)} subtitle={formatLongDate(now.date)}>
       <ScrollContent onRefresh={refetchActiveQueries}>
+        <TimetableHomeCard />
         {isDriver ? (
           <RouteHomeCard />
         ) : (
