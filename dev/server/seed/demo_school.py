@@ -5,7 +5,7 @@ from dataclasses import dataclass, field
 from chalkline.modules.bus_routes.models import Route
 from chalkline.modules.classes.models import SchoolClass
 from chalkline.modules.schools.models import School
-from chalkline.modules.students.models import Student
+from chalkline.modules.students.models import Guardian, Student
 from chalkline.modules.users.models import User
 
 
@@ -18,3 +18,5 @@ class DemoSchool:
     classes: dict[str, SchoolClass] = field(default_factory=dict)
     students: dict[str, Student] = field(default_factory=dict)
     routes: dict[str, Route] = field(default_factory=dict)
+    # Keyed by the name of their student.
+    guardians: dict[str, list[Guardian]] = field(default_factory=dict)

@@ -6,13 +6,17 @@ from chalkline.common.current_user import Plan
 from dev.server.seed.accounts import DEMO_SCHOOL, EMPTY_SCHOOL, seed_school, seed_users
 from dev.server.seed.branding import seed_branding
 from dev.server.seed.demo_school import DemoSchool
+from dev.server.seed.guardians import seed_guardians
 from dev.server.seed.people import seed_people
 from dev.server.seed.reminders import seed_reminders
+from dev.server.seed.timetable import seed_timetable
 from dev.server.seed.transport import seed_transport
 
 DEMO_SEED_STEPS: list[Callable[[DemoSchool], None]] = [
     seed_branding,
     seed_people,
+    seed_guardians,
+    seed_timetable,
     seed_transport,
     seed_reminders,
 ]

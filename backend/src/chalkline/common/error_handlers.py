@@ -6,6 +6,7 @@ from pydantic_core import ErrorDetails
 from sqlalchemy import exc
 from werkzeug.exceptions import HTTPException
 
+from chalkline.common.constraints import find_field_error
 from chalkline.common.errors import ApiError, UnavailableError, ValidationError
 
 # Templates by pydantic error type, for mistakes that a user can make in a form.
@@ -49,6 +50,8 @@ def convert_to_api_error(error: Exception) -> ApiError:
             api_error = ApiError(error.description, code=error.name.lower().replace(" ", "_"))
             api_error.status = status
             return api_error
+        case exc.IntegrityError() if field_error := find_field_error(error):
+            return field_error
         case exc.OperationalError() | exc.TimeoutError():
             current_app.logger.warning("Database unavailable: %s", type(error).__name__)
             return UnavailableError()

@@ -2,12 +2,14 @@
 
 from datetime import UTC, datetime
 from functools import cache
-from typing import Annotated, Any
+from typing import Annotated, Any, TypeVar
 
 from pydantic import AfterValidator, AwareDatetime, BaseModel, ConfigDict, Field, StringConstraints
 from pydantic.alias_generators import to_camel
 
 from chalkline.common.clock import get_current_time, get_current_time_zone
+
+Item = TypeVar("Item")
 
 # PostgreSQL cannot store U+0000 in text.
 NO_NUL_PATTERN = r"^[^\x00]*$"
@@ -18,6 +20,11 @@ def constrain_text(*, min_length: int = 0, max_length: int) -> StringConstraints
     return StringConstraints(
         strip_whitespace=True, min_length=min_length, max_length=max_length, pattern=NO_NUL_PATTERN
     )
+
+
+def remove_duplicates(items: list[Item]) -> list[Item]:
+    """Return `items` with only the first occurrence of each value."""
+    return list(dict.fromkeys(items))
 
 
 def _convert_to_utc(value: datetime) -> datetime:
@@ -36,6 +43,7 @@ def _clamp_to_now(value: datetime) -> datetime:
 
 
 Name = Annotated[str, constrain_text(min_length=1, max_length=120)]
+Weekday = Annotated[int, Field(ge=1, le=7, description="ISO weekday: 1 is Monday.")]
 Latitude = Annotated[float, Field(ge=-90, le=90)]
 Longitude = Annotated[float, Field(ge=-180, le=180)]
 Timestamp = Annotated[AwareDatetime, AfterValidator(_convert_to_utc)]
@@ -84,3 +92,7 @@ class ErrorResponse(Schema):
     code: str
     message: str
     fields: dict[str, str] = Field(description="Messages by field path, such as `stops.0.name`.")
+
+
+class DeletionResponse(Schema):
+    is_archived: bool = Field(description="True if the record has history, so it was archived.")

@@ -112,6 +112,11 @@ def revoke_user_sessions(user_id: UUID) -> None:
     _revoke_sessions(AuthSession.user_id == user_id)
 
 
+def disconnect_user_sockets(user_id: UUID) -> None:
+    """Close the sockets of `user_id` after the commit, without signing the user out."""
+    _disconnect_sockets(AuthSession.user_id == user_id)
+
+
 def _verify_current_password(user: User, password: str) -> None:
     school_code = _get_school_code(user)
     rate_limit.record_attempt(school_code, user.username)

@@ -1,15 +1,26 @@
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, UniqueConstraint
+from sqlalchemy import ForeignKey, Index, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column
 
+from chalkline.common.constraints import describe_violation
 from chalkline.infra.database import PrimaryKey, SortedText
 from chalkline.infra.tenancy import TenantModel
 
 
 class Route(TenantModel):
     __tablename__ = "routes"
-    __table_args__ = (Index(None, "school_id", "name"),)
+    __table_args__ = (
+        Index(None, "school_id", "name"),
+        Index(
+            "uq_routes_current_name",
+            "school_id",
+            text("lower(name)"),
+            unique=True,
+            postgresql_where=text("NOT is_archived"),
+            info=describe_violation("name", "There is already a route with this name."),
+        ),
+    )
 
     id: Mapped[PrimaryKey]
     name: Mapped[SortedText]
@@ -29,3 +40,4 @@ class Stop(TenantModel):
     # Zero-based index in the morning direction.
     order: Mapped[int]
     notes: Mapped[str] = mapped_column(default="")
+    is_archived: Mapped[bool] = mapped_column(default=False, server_default="false")

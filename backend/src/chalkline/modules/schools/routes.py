@@ -7,14 +7,17 @@ from chalkline.common.errors import NotFoundError
 from chalkline.common.idempotency import skip_idempotency
 from chalkline.infra.file_storage import get_storage_directory
 from chalkline.modules.auth.access import require_roles
-from chalkline.modules.schools import access, service
+from chalkline.modules.schools import access, regions, service, summary
 from chalkline.modules.schools.schemas import (
     BrandingFilePath,
     BrandingImageForm,
     BrandingImagePath,
     BrandingResponse,
+    CountryPage,
     SchoolCodeQuery,
     SchoolResponse,
+    SchoolSummaryResponse,
+    UpdateSchoolRequest,
 )
 
 BRANDING_MAX_AGE_SECONDS = 365 * 24 * 60 * 60
@@ -51,3 +54,24 @@ def upload_branding_image(path: BrandingImagePath, form: BrandingImageForm) -> S
     school = access.get_school(get_current_user().school_id)
     service.replace_branding_image(school, path.kind, form.file.stream)
     return SchoolResponse.model_validate(school)
+
+
+@blueprint.put("/school", responses={200: SchoolResponse})
+@require_roles(Role.ADMIN)
+def update_school(body: UpdateSchoolRequest) -> SchoolResponse:
+    school = access.get_school(get_current_user().school_id)
+    service.update_school(school, body)
+    return SchoolResponse.model_validate(school)
+
+
+@blueprint.get("/school/summary", responses={200: SchoolSummaryResponse})
+@require_roles(Role.ADMIN)
+def get_school_summary() -> SchoolSummaryResponse:
+    return summary.get_school_summary()
+
+
+@blueprint.get("/countries", responses={200: CountryPage})
+@require_roles(Role.ADMIN)
+def list_countries() -> CountryPage:
+    """List every country with its time zones, in one page."""
+    return CountryPage(items=regions.list_countries())

@@ -7,7 +7,16 @@ from flask_openapi3 import FileStorage
 from pydantic import AfterValidator, Field, StringConstraints
 
 from chalkline.common.current_user import Plan
-from chalkline.common.schemas import Name, PathSchema, QuerySchema, RequestSchema, Schema
+from chalkline.common.pagination import PageResponse
+from chalkline.common.schemas import (
+    Name,
+    PathSchema,
+    QuerySchema,
+    RequestSchema,
+    Schema,
+    Weekday,
+    remove_duplicates,
+)
 
 TIME_ZONES = available_timezones()
 
@@ -46,6 +55,17 @@ class CreateSchoolRequest(RequestSchema):
     time_zone: TimeZone
 
 
+class UpdateSchoolRequest(RequestSchema):
+    name: Name
+    country_code: CountryCode
+    time_zone: TimeZone
+    school_weekdays: Annotated[
+        list[Weekday],
+        Field(min_length=1, max_length=7, description="The first one starts the week."),
+        AfterValidator(remove_duplicates),
+    ]
+
+
 class SchoolCodeQuery(QuerySchema):
     code: Name
 
@@ -76,3 +96,24 @@ class SchoolResponse(BrandingResponse):
     utc_offset_minutes: int
     school_weekdays: list[int]
     plan: Plan
+
+
+class SchoolSummaryResponse(Schema):
+    """Counts of active users and students, and of records that are not archived."""
+
+    user_count: int
+    class_count: int
+    subject_count: int
+    student_count: int
+    slot_count: int
+    route_count: int
+
+
+class CountryResponse(Schema):
+    code: str
+    name: str
+    time_zones: list[str]
+
+
+class CountryPage(PageResponse[CountryResponse]):
+    pass

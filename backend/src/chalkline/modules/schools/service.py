@@ -8,7 +8,11 @@ from chalkline.infra.database import get_session
 from chalkline.infra.file_storage import delete_file_after_commit, save_file
 from chalkline.infra.thread_pool import run_in_thread
 from chalkline.modules.schools.models import School
-from chalkline.modules.schools.schemas import BrandingImageKind, CreateSchoolRequest
+from chalkline.modules.schools.schemas import (
+    BrandingImageKind,
+    CreateSchoolRequest,
+    UpdateSchoolRequest,
+)
 
 BRANDING_CATEGORY = "branding"
 MAX_EDGE_PIXELS = {BrandingImageKind.LOGO: 512, BrandingImageKind.SPLASH: 2048}
@@ -20,6 +24,16 @@ def create_school(request: CreateSchoolRequest) -> School:
     get_session().add(school)
     get_session().flush()
     return school
+
+
+def update_school(school: School, request: UpdateSchoolRequest) -> None:
+    first_weekday = request.school_weekdays[0]
+    school.name = request.name
+    school.country_code = request.country_code
+    school.time_zone = request.time_zone
+    school.school_weekdays = sorted(
+        request.school_weekdays, key=lambda weekday: (weekday - first_weekday) % 7
+    )
 
 
 def replace_branding_image(school: School, kind: BrandingImageKind, stream: IO[bytes]) -> None:

@@ -59,7 +59,7 @@ class Rider(TenantModel):
     student_id: Mapped[UUID] = mapped_column(
         ForeignKey("students.id"), primary_key=True, index=True
     )
-    stop_id: Mapped[UUID | None] = mapped_column(ForeignKey("stops.id", ondelete="SET NULL"))
+    stop_id: Mapped[UUID | None] = mapped_column(ForeignKey("stops.id"), index=True)
 
 
 class TripEvent(TenantModel):

@@ -4,7 +4,7 @@ from collections import defaultdict
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import bindparam, exists, select, union_all
+from sqlalchemy import bindparam, exists, or_, select, union_all
 
 from chalkline.infra.database import fetch_rows
 from chalkline.modules.bus_routes.models import Route, Stop
@@ -42,7 +42,14 @@ TRIP_MEMBERS = union_all(
 SELECT_TRIP_RIDERS = SELECT_STUDENTS.add_columns(TRIP_MEMBERS.c.stop_id).join(
     TRIP_MEMBERS, TRIP_MEMBERS.c.student_id == Student.id
 )
-SELECT_TRIP_STOPS = SELECT_STOPS.where(Stop.route_id == bindparam("route_id"))
+# An archived stop stays on the trips that had a rider at it.
+SELECT_TRIP_STOPS = SELECT_STOPS.where(
+    Stop.route_id == bindparam("route_id"),
+    or_(
+        ~Stop.is_archived,
+        exists().where(Rider.trip_id == bindparam("trip_id"), Rider.stop_id == Stop.id),
+    ),
+)
 SELECT_TRIP_EVENTS = select(TripEvent.id, TripEvent.student_id, TripEvent.kind, TripEvent.at).where(
     TripEvent.trip_id == bindparam("trip_id"), TripEvent.voided_at.is_(None)
 )
@@ -70,7 +77,8 @@ def get_trip_roster(trip: Trip) -> TripRosterResponse:
 def list_route_rosters(routes: Sequence[Route], *, driver_id: UUID) -> list[RouteRosterResponse]:
     """Return the rosters of `routes`, with riders only for those that `driver_id` drives."""
     driven_route_ids = [route.id for route in routes if route.driver_id == driver_id]
-    stops = fetch_rows(SELECT_STOPS.where(Stop.route_id.in_([route.id for route in routes])))
+    route_ids = [route.id for route in routes]
+    stops = fetch_rows(SELECT_STOPS.where(Stop.route_id.in_(route_ids), ~Stop.is_archived))
     students = fetch_rows(
         SELECT_STUDENTS.add_columns(Student.route_id, Student.stop_id).where(
             Student.route_id.in_(driven_route_ids), Student.is_active

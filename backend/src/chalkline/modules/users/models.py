@@ -2,6 +2,7 @@ from sqlalchemy import UniqueConstraint
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
+from chalkline.common.constraints import describe_violation
 from chalkline.common.current_user import Role
 from chalkline.infra.database import PrimaryKey, SortedText, create_enum_type
 from chalkline.infra.tenancy import TenantModel
@@ -9,7 +10,13 @@ from chalkline.infra.tenancy import TenantModel
 
 class User(TenantModel):
     __tablename__ = "users"
-    __table_args__ = (UniqueConstraint("school_id", "username"),)
+    __table_args__ = (
+        UniqueConstraint(
+            "school_id",
+            "username",
+            info=describe_violation("username", "Someone already has this username."),
+        ),
+    )
 
     id: Mapped[PrimaryKey]
     username: Mapped[str]

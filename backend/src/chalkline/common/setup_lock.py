@@ -1,0 +1,29 @@
+"""Serializes the writes that change a school's staff, classes, students, routes or timetable.
+
+Their rules span rows (the last admin, no student in an archived class), so no constraint can hold
+them. These writes are rare, and the lock blocks neither reads nor any other write.
+"""
+
+from collections.abc import Callable
+from functools import wraps
+from typing import ParamSpec, TypeVar
+
+from sqlalchemy import func, select
+
+from chalkline.common.current_user import get_current_user
+from chalkline.infra.database import get_session
+
+Parameters = ParamSpec("Parameters")
+Result = TypeVar("Result")
+
+
+def hold_setup_lock(view: Callable[Parameters, Result]) -> Callable[Parameters, Result]:
+    """Acquire the current school's lock before `view` runs. The transaction's end releases it."""
+
+    @wraps(view)
+    def run_view(*args: Parameters.args, **kwargs: Parameters.kwargs) -> Result:
+        lock_key = func.hashtextextended(f"setup:{get_current_user().school_id}", 0)
+        get_session().execute(select(func.pg_advisory_xact_lock(lock_key)))
+        return view(*args, **kwargs)
+
+    return run_view

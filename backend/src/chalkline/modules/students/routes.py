@@ -1,0 +1,75 @@
+from chalkline.common.application import create_blueprint
+from chalkline.common.current_user import Role, get_current_user
+from chalkline.common.search import SearchQuery
+from chalkline.common.setup_lock import hold_setup_lock
+from chalkline.modules.auth.access import require_roles
+from chalkline.modules.students import access, listing, service
+from chalkline.modules.students.models import Student
+from chalkline.modules.students.schemas import (
+    GuardianPage,
+    MoveStudentsRequest,
+    StudentPage,
+    StudentPath,
+    StudentQuery,
+    StudentRequest,
+    StudentResponse,
+    StudentStatusRequest,
+)
+
+blueprint = create_blueprint("students")
+
+
+@blueprint.get("/students", responses={200: StudentPage})
+@require_roles(Role.TEACHER, Role.OFFICER, Role.ADMIN)
+def list_students(query: StudentQuery) -> StudentPage:
+    """List readable students by name. `search` matches parts of a name, or a whole external id."""
+    return StudentPage.model_validate(listing.list_students(get_current_user(), query))
+
+
+@blueprint.get("/students/<uuid:student_id>", responses={200: StudentResponse})
+@require_roles(Role.TEACHER, Role.OFFICER, Role.ADMIN)
+def get_student(path: StudentPath) -> StudentResponse:
+    user = get_current_user()
+    return listing.get_student_profile(user, access.get_readable_student(user, path.student_id))
+
+
+@blueprint.post("/students", responses={200: StudentResponse})
+@require_roles(Role.ADMIN)
+@hold_setup_lock
+def create_student(body: StudentRequest) -> StudentResponse:
+    student = Student()
+    service.save_student(student, body)
+    return listing.get_student_profile(get_current_user(), student)
+
+
+@blueprint.put("/students/<uuid:student_id>", responses={200: StudentResponse})
+@require_roles(Role.ADMIN)
+@hold_setup_lock
+def update_student(path: StudentPath, body: StudentRequest) -> StudentResponse:
+    admin = get_current_user()
+    student = access.get_readable_student(admin, path.student_id)
+    service.save_student(student, body)
+    return listing.get_student_profile(admin, student)
+
+
+@blueprint.put("/students/<uuid:student_id>/status", responses={204: None})
+@require_roles(Role.ADMIN)
+@hold_setup_lock
+def set_student_status(path: StudentPath, body: StudentStatusRequest) -> None:
+    """Withdraw or re-enrol a student."""
+    student = access.get_readable_student(get_current_user(), path.student_id)
+    service.set_student_status(student, is_active=body.is_active)
+
+
+@blueprint.post("/students/move", responses={204: None})
+@require_roles(Role.ADMIN)
+@hold_setup_lock
+def move_students(body: MoveStudentsRequest) -> None:
+    """Move all of the students to one class, or none of them."""
+    service.move_students(body)
+
+
+@blueprint.get("/guardians", responses={200: GuardianPage})
+@require_roles(Role.ADMIN)
+def list_guardians(query: SearchQuery) -> GuardianPage:
+    return GuardianPage.model_validate(listing.list_guardians(query))
