@@ -1,6 +1,24 @@
+import { busRoutesDomain } from './bus-routes/bus-routes.domain';
+import { classesDomain } from './classes/classes.domain';
 import type { Domain } from './domain';
 import { noticesDomain } from './notices/notices.domain';
 import { remindersDomain } from './reminders/reminders.domain';
+import { schoolsDomain } from './schools/schools.domain';
+import { studentsDomain } from './students/students.domain';
+import { subjectsDomain } from './subjects/subjects.domain';
+import { timetableDomain } from './timetable/timetable.domain';
 import { tripsDomain } from './trips/trips.domain';
+import { usersDomain } from './users/users.domain';
 
-export const DOMAINS: readonly Domain[] = [remindersDomain, noticesDomain, tripsDomain];
+export const DOMAINS: readonly Domain[] = [
+  busRoutesDomain,
+  classesDomain,
+  noticesDomain,
+  remindersDomain,
+  schoolsDomain,
+  studentsDomain,
+  subjectsDomain,
+  timetableDomain,
+  tripsDomain,
+  usersDomain,
+];

@@ -1,6 +1,6 @@
 import * as api from '../generated';
 import { publicClient } from '../http/public-client';
-import { saveAuthState, useAuthStore } from './auth.store';
+import { saveAuthState, useAuthStore, type RememberedSchool } from './auth.store';
 import { endSession, getRefreshToken, replaceSession, saveTokens } from './tokens';
 
 /** A response that took longer says too little about when the server read its clock. */
@@ -61,6 +61,21 @@ export async function refreshAccount(): Promise<void> {
   }
 }
 
+/** Stores the signed-in user's `school` after an admin has changed it. */
+export async function saveSchool(school: api.SchoolResponse): Promise<void> {
+  const { account } = useAuthStore.getState();
+  if (account?.school.id === school.id) {
+    await saveAuthState({
+      account: { ...account, school },
+      rememberedSchool: pickBranding(school),
+    });
+  }
+}
+
+function pickBranding({ code, name, logoUrl, splashUrl }: api.SchoolResponse): RememberedSchool {
+  return { code, name, logoUrl, splashUrl };
+}
+
 async function startSession(response: api.SignInResponse): Promise<void> {
   await saveTokens(response.account.user.id, response.refreshToken, response);
   await saveAccount(response.account, { updatesClock: true });
@@ -70,10 +85,9 @@ function saveAccount(
   { user, school, serverTime }: api.AccountResponse,
   { updatesClock }: { updatesClock: boolean },
 ): Promise<void> {
-  const { code, name, logoUrl, splashUrl } = school;
   return saveAuthState({
     account: { user, school },
-    rememberedSchool: { code, name, logoUrl, splashUrl },
+    rememberedSchool: pickBranding(school),
     isSessionExpired: false,
     ...(updatesClock && { clockOffsetMs: Date.parse(serverTime) - Date.now() }),
   });

@@ -1,9 +1,20 @@
-import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
+import type { InfiniteData, QueryKey, UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import type { PagedQueryState } from './query-state';
 
-/** Spread into `useInfiniteQuery` after a generated `<operation>InfiniteOptions`. */
+const MAX_PAGE_SIZE = 200;
+
+/** The options of a query that uses `fetchAllPages`, for a hook and a prefetch to share. */
+export interface ListQueryOptions<Item> {
+  queryKey: QueryKey;
+  queryFn(context: { signal: AbortSignal }): Promise<Item[]>;
+}
+
+/**
+ * Spread into `useInfiniteQuery` after a generated `<operation>InfiniteOptions`. Also pass
+ * `select: (data) => data`, without which TypeScript cannot infer the type of the pages.
+ */
 export const CURSOR_PAGINATION = {
   initialPageParam: '',
   getNextPageParam: ({ nextCursor }: { nextCursor: string | null }): string | null => nextCursor,
@@ -25,4 +36,21 @@ export function usePagedItems<Item>(
       }
     },
   };
+}
+
+/** Loads a whole list that is short enough for a picker, such as a school's classes. */
+export async function fetchAllPages<Item>(
+  fetchPage: (page: {
+    cursor: string;
+    limit: number;
+  }) => Promise<{ data: { items: Item[]; nextCursor: string | null } }>,
+): Promise<Item[]> {
+  const items: Item[] = [];
+  let cursor = '';
+  do {
+    const { data } = await fetchPage({ cursor, limit: MAX_PAGE_SIZE });
+    items.push(...data.items);
+    cursor = data.nextCursor ?? '';
+  } while (cursor);
+  return items;
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Hue } from '../theme/colors';
+import { brandColors, type Hue } from '../theme/colors';
 import { radius } from '../theme/spacing';
 import { useTheme } from '../theme/theme';
 import { Text } from './Text';
@@ -14,10 +14,18 @@ const AVATAR_HUES: readonly Hue[] = [
   'chat',
   'warning',
 ];
+const HERO_COLORS = { color: brandColors.heroGradient[1], tint: brandColors.onHero };
+
+interface AvatarProps {
+  name: string;
+  size?: number;
+  isOnHero?: boolean;
+}
 
 /** A person's initials, in a hue that depends only on `name`. */
-export function Avatar({ name, size = 44 }: { name: string; size?: number }): ReactNode {
-  const { color, tint } = useTheme().hues[selectHue(name)];
+export function Avatar({ name, size = 44, isOnHero = false }: AvatarProps): ReactNode {
+  const { hues } = useTheme();
+  const { color, tint } = isOnHero ? HERO_COLORS : hues[selectHue(name)];
   return (
     <View aria-hidden style={[styles.avatar, { width: size, height: size, backgroundColor: tint }]}>
       <Text

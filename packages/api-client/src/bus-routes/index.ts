@@ -1,0 +1,2 @@
+export * from './bus-routes.hooks';
+export * from './bus-routes.writes';

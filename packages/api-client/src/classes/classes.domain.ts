@@ -1,0 +1,7 @@
+import type { Domain } from '../domain';
+import * as writes from './classes.writes';
+
+export const classesDomain: Domain = {
+  writes: Object.values(writes),
+  persistedOperations: ['listClasses', 'getClass'],
+};

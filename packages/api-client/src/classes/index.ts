@@ -1,0 +1,2 @@
+export * from './classes.hooks';
+export * from './classes.writes';

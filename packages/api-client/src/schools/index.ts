@@ -1,0 +1,2 @@
+export * from './schools.hooks';
+export * from './schools.writes';

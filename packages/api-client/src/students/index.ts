@@ -1,0 +1,2 @@
+export * from './students.hooks';
+export * from './students.writes';

@@ -1,0 +1,2 @@
+export * from './subjects.hooks';
+export * from './subjects.writes';

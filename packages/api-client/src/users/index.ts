@@ -1,0 +1,3 @@
+export * from './users.api';
+export * from './users.hooks';
+export * from './users.writes';
