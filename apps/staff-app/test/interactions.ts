@@ -29,3 +29,11 @@ export async function pickDateTime(label: string, value: string) {
   await fillField('Picker value', value);
   await pressButton('Done');
 }
+
+export async function toggleCheckbox(name: string | RegExp) {
+  fireEvent.press(await screen.findByRole('checkbox', { name }));
+}
+
+export async function pressRadio(name: string | RegExp) {
+  fireEvent.press(await screen.findByRole('radio', { name }));
+}

@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { ListContent } from './ListContent';
 import { QueryPlaceholder } from './QueryPlaceholder';
 
-interface GroupedListProps<Item> {
+export interface GroupedListProps<Item> {
   query: QueryState<readonly Item[]> | PagedQueryState<Item>;
   /** Completes "Couldn’t load …", such as "the students". */
   subject: string;

@@ -1,17 +1,33 @@
 import { accountScreens } from '../features/account/screens';
+import { adminConsoleScreens } from '../features/admin-console/screens';
 import { attachmentScreens } from '../features/attachments/screens';
+import { busRouteScreens } from '../features/bus-routes/screens';
+import { classScreens } from '../features/classes/screens';
 import { homeScreens } from '../features/home/screens';
 import { moreScreens } from '../features/more/screens';
 import { noticeScreens } from '../features/notices/screens';
 import { reminderScreens } from '../features/reminders/screens';
+import { studentProfileScreens } from '../features/student-profile/screens';
+import { studentScreens } from '../features/students/screens';
+import { subjectScreens } from '../features/subjects/screens';
+import { timetableScreens } from '../features/timetable/screens';
 import { tripScreens } from '../features/trips/screens';
 import { unsentChangeScreens } from '../features/unsent-changes/screens';
+import { userScreens } from '../features/users/screens';
 import type { ScreenDefinition } from './screen-definition';
 
 /** Every signed-in screen. More lists its rows in this order. */
 export const SCREENS: readonly ScreenDefinition[] = [
   ...homeScreens,
   ...tripScreens,
+  ...adminConsoleScreens,
+  ...timetableScreens,
+  ...classScreens,
+  ...studentScreens,
+  ...studentProfileScreens,
+  ...subjectScreens,
+  ...userScreens,
+  ...busRouteScreens,
   ...attachmentScreens,
   ...reminderScreens,
   ...noticeScreens,

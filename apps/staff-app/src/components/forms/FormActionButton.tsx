@@ -1,0 +1,60 @@
+import type { WriteResult } from '@chalkline/api-client';
+import { Button, useConfirmation, type Hue, type Icon } from '@chalkline/ui';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import { useWriteAction } from '../use-write-action';
+
+interface FormActionButtonProps {
+  form: { reset(): void };
+  /** Labels this button and the one that confirms it. */
+  label: string;
+  icon: Icon;
+  hue: Hue;
+  confirmation: { title: string; message: string };
+  successMessage: string;
+  submitWrite(): Promise<WriteResult>;
+  /** Leaves the editor. The default goes back. */
+  onFinish?(): void;
+}
+
+/** An editor's alternative to Save, such as Delete: it asks first, then closes the editor. */
+export function FormActionButton({
+  form,
+  label,
+  icon,
+  hue,
+  confirmation,
+  successMessage,
+  submitWrite,
+  onFinish,
+}: FormActionButtonProps): ReactNode {
+  const navigation = useNavigation();
+  const requestConfirmation = useConfirmation();
+  const { runAction, buttonProps } = useWriteAction();
+
+  function handleConfirm(): void {
+    // Without unsaved changes, the discard guard lets the editor close.
+    form.reset();
+    runAction({ submitWrite, successMessage, onFinish: onFinish ?? navigation.goBack });
+  }
+
+  return (
+    <Button
+      {...buttonProps}
+      label={label}
+      icon={icon}
+      hue={hue}
+      variant="tonal"
+      onPress={() =>
+        requestConfirmation({
+          ...confirmation,
+          icon,
+          hue,
+          confirmLabel: label,
+          onConfirm: handleConfirm,
+        })
+      }
+    />
+  );
+}

@@ -1,0 +1,45 @@
+import { useAccount } from '@chalkline/api-client';
+import { useSchoolSummary } from '@chalkline/api-client/schools';
+import { AreaTile, Banner, Row } from '@chalkline/ui';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { CloudWarningIcon } from 'phosphor-react-native/src/icons/CloudWarning';
+import type { ReactNode } from 'react';
+
+import { Screen } from '../../components/Screen';
+import { ScrollContent } from '../../components/ScrollContent';
+import { joinDetails } from '../../formatting/details';
+import { CONSOLE_TILES } from './console-tiles';
+import { SetupChecklist } from './SetupChecklist';
+
+export function AdminConsoleScreen(): ReactNode {
+  const navigation = useNavigation();
+  const { school } = useAccount();
+  const { data: summary, error, refetch } = useSchoolSummary();
+
+  return (
+    <Screen title="Admin Console" subtitle={joinDetails(school.name, `Code ${school.code}`)}>
+      <ScrollContent onRefresh={refetch}>
+        {summary && <SetupChecklist summary={summary} />}
+        {!summary && Boolean(error) && (
+          <Banner
+            hue="error"
+            icon={CloudWarningIcon}
+            message="Couldn’t load your school’s totals. Tap to try again."
+            onPress={() => void refetch()}
+          />
+        )}
+        <Row wraps>
+          {CONSOLE_TILES.map(({ screenName, description, formatSummary, ...tile }) => (
+            <AreaTile
+              key={screenName}
+              {...tile}
+              detail={summary && formatSummary ? formatSummary(summary) : description}
+              // A push returns here on Back, even if the screen is also one of the user's tabs.
+              onPress={() => navigation.dispatch(StackActions.push(screenName))}
+            />
+          ))}
+        </Row>
+      </ScrollContent>
+    </Screen>
+  );
+}

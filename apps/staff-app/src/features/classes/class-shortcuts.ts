@@ -1,0 +1,42 @@
+import type { ClassResponse } from '@chalkline/api-client';
+import type { Hue, Icon } from '@chalkline/ui';
+import { ArrowsLeftRightIcon } from 'phosphor-react-native/src/icons/ArrowsLeftRight';
+import { CalendarDotsIcon } from 'phosphor-react-native/src/icons/CalendarDots';
+import { UserPlusIcon } from 'phosphor-react-native/src/icons/UserPlus';
+
+import type { ScreenName } from '../../navigation/screen-definition';
+
+interface ClassShortcut {
+  /** Opened with the params `{ classId }`. Hidden if the user's roles do not allow the screen. */
+  screenName: ScreenName;
+  title: string;
+  icon: Icon;
+  hue: Hue;
+  /** Defaults to always. */
+  isVisible?(schoolClass: ClassResponse): boolean;
+}
+
+/** The tiles above a class's roster, in display order. */
+export const CLASS_SHORTCUTS: readonly ClassShortcut[] = [
+  {
+    screenName: 'Timetable',
+    title: 'Timetable',
+    icon: CalendarDotsIcon,
+    hue: 'primary',
+    isVisible: ({ isArchived }) => !isArchived,
+  },
+  {
+    screenName: 'StudentEditor',
+    title: 'New student',
+    icon: UserPlusIcon,
+    hue: 'people',
+    isVisible: ({ isArchived }) => !isArchived,
+  },
+  {
+    screenName: 'MoveStudents',
+    title: 'Move students',
+    icon: ArrowsLeftRightIcon,
+    hue: 'transport',
+    isVisible: ({ studentCount }) => studentCount > 0,
+  },
+];

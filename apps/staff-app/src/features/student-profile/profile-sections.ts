@@ -1,0 +1,23 @@
+import type { StudentResponse } from '@chalkline/api-client';
+import type { ComponentType } from 'react';
+
+import { DetailsSection } from './DetailsSection';
+
+type SectionComponent = ComponentType<{ student: StudentResponse }>;
+
+interface ProfileSection {
+  /** The section's label in the switcher, which appears once there are two sections. */
+  label: string;
+  Content: SectionComponent;
+  /** A `StatTile` for the row below the hero, shown whichever section is open. */
+  Statistic?: SectionComponent;
+  /** The screen's main button while the section is open. */
+  Footer?: SectionComponent;
+  /** Hides the section from users who neither teach the student nor are admins. */
+  isTeachingOnly?: boolean;
+}
+
+/** The sections of a student's profile, in display order. The first visible one opens first. */
+export const PROFILE_SECTIONS: readonly ProfileSection[] = [
+  { label: 'Details', Content: DetailsSection },
+];
