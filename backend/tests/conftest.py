@@ -5,6 +5,7 @@ from chalkline.app import create_app
 from chalkline.common.current_user import Role
 from chalkline.infra.database import Model
 from dev.server.databases import create_temporary_database
+from dev.server.fake_push_gateway import FakePushGateway
 from dev.server.settings import create_dev_settings
 from tests.support.clients import ApiClient, create_user_client
 from tests.support.database import session
@@ -16,7 +17,8 @@ pytest_plugins = ["tests.trips.fixtures"]
 @pytest.fixture(scope="session")
 def app(tmp_path_factory):
     with create_temporary_database() as database_url:
-        app = create_app(create_dev_settings(database_url, tmp_path_factory.mktemp("uploads")))
+        settings = create_dev_settings(database_url, tmp_path_factory.mktemp("uploads"))
+        app = create_app(settings, FakePushGateway())
         app.test_client_class = ApiClient
         engine = app.extensions["engine"]
         session.configure(bind=engine.execution_options(isolation_level="AUTOCOMMIT"))
@@ -31,6 +33,12 @@ def delete_all_rows(app):
     tables = reversed(Model.metadata.sorted_tables)
     session.execute(text("".join(f"DELETE FROM {table.name};" for table in tables)))
     session.remove()
+
+
+@pytest.fixture
+def push_gateway(app):
+    app.extensions["push_gateway"].clear_records()
+    return app.extensions["push_gateway"]
 
 
 @pytest.fixture

@@ -14,6 +14,8 @@ class Settings(BaseSettings):
     secret_key: SecretStr = Field(min_length=32)
     upload_directory: Path
     redis_url: str | None = Field(default=None, repr=False)
+    push_relay_url: str | None = Field(default=None, pattern=r"^https?://", repr=False)
+    ios_bundle_id: str = "app.chalkline.staff"
     bcrypt_rounds: int = Field(default=12, ge=4, le=16)
 
 

@@ -40,6 +40,15 @@ def connect_socket(app, access_token):
     return app.extensions["socketio"].test_client(app, auth={"token": access_token})
 
 
+def connect_user_socket(app, user):
+    return connect_socket(app, issue_access_token(app, user))
+
+
+def receive_events(socket, event_name):
+    """Return the payloads of `event_name` that `socket` received since the previous call."""
+    return [event["args"][0] for event in socket.get_received() if event["name"] == event_name]
+
+
 def run_concurrently(functions):
     """Call `functions` at the same moment, one thread each, and return their results in order."""
     barrier = Barrier(len(functions))

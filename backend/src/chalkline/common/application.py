@@ -6,7 +6,9 @@ from importlib.metadata import version
 from flask import Response, request
 from flask.typing import ResponseReturnValue
 from flask_openapi3 import APIBlueprint, Info, OpenAPI, Tag
+from flask_openapi3.models import Schema as OpenApiSchema
 from pydantic import BaseModel
+from pydantic.json_schema import JsonSchemaMode, models_json_schema
 
 from chalkline.common.access_rules import View, get_access_rule
 from chalkline.common.error_handlers import create_error_response
@@ -31,6 +33,14 @@ class Application(OpenAPI):
         self.register_error_handler(Exception, create_error_response)
         self.after_request(_add_security_headers)
 
+    def register_schema(self, schema: type[BaseModel], mode: JsonSchemaMode) -> None:
+        """Add `schema`, which no route refers to, and its nested schemas to the OpenAPI file."""
+        _, document = models_json_schema(
+            [(schema, mode)], ref_template="#/components/schemas/{model}"
+        )
+        for name, definition in document["$defs"].items():
+            self.components_schemas.setdefault(name, OpenApiSchema(**definition))
+
     def dispatch_request(self) -> ResponseReturnValue:
         """Authorize the request, run its view at most once per idempotency key, and commit."""
         if request.url_rule is None or request.method == "OPTIONS":
@@ -39,6 +49,9 @@ class Application(OpenAPI):
         view = self.view_functions[request.url_rule.endpoint]
         request.max_content_length = vars(view).get("max_body_bytes", MAX_BODY_BYTES)
         caller_id = get_access_rule(view).authorize_request()
+        if "max_body_bytes" in vars(view):
+            # A large body can take minutes to arrive, and must not hold a pooled connection.
+            commit_transaction()
         if caller_id and requires_idempotency_key(view):
             response = run_idempotent_write(caller_id, self._run_view)
         else:

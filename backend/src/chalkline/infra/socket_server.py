@@ -6,6 +6,7 @@ from uuid import UUID
 
 from flask import Flask, current_app, request
 from flask_socketio import SocketIO
+from pydantic import BaseModel
 
 from chalkline.infra.database import run_after_commit
 
@@ -45,6 +46,14 @@ def get_user_room(user_id: UUID) -> str:
 
 def get_role_room(school_id: UUID, role: str) -> str:
     return f"role:{school_id}:{role}"
+
+
+def emit_after_commit(event_name: str, payload: BaseModel, rooms: Iterable[str]) -> None:
+    """Send `payload` once to each socket in `rooms`. Declare the event in `SERVER_EVENTS`."""
+    # Socket.IO treats an empty list of rooms as a broadcast to every socket.
+    if room_names := list(rooms):
+        data = payload.model_dump(mode="json")
+        run_after_commit(partial(get_socket_server().emit, event_name, data, to=room_names))
 
 
 def disconnect_after_commit(socket_ids: Iterable[str]) -> None:

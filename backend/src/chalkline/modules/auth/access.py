@@ -49,16 +49,21 @@ def authenticate_user(auth_session_id: UUID) -> CurrentUser:
     return user
 
 
+def get_auth_session_id() -> UUID:
+    """Return the session id in the request's access token, or raise `UnauthorizedError`."""
+    authorization = request.authorization
+    if authorization is None or authorization.token is None:
+        raise UnauthorizedError
+    return decode_access_token(authorization.token).auth_session_id
+
+
 @dataclass(frozen=True)
 class RoleRule:
     roles: tuple[Role, ...]
     allows_temporary_password: bool = False
 
     def authorize_request(self) -> UUID:
-        authorization = request.authorization
-        if authorization is None or authorization.token is None:
-            raise UnauthorizedError
-        user = authenticate_user(decode_access_token(authorization.token).auth_session_id)
+        user = authenticate_user(get_auth_session_id())
         if user.must_change_password and not self.allows_temporary_password:
             raise PasswordChangeRequiredError
         if not user.has_role(*self.roles):

@@ -1,0 +1,140 @@
+from collections.abc import Iterable
+from dataclasses import dataclass
+from uuid import UUID, uuid4
+
+from sqlalchemy import ColumnElement, func, select, update
+from sqlalchemy.dialects.postgresql import insert
+
+from chalkline.common.clock import get_current_time
+from chalkline.common.pagination import PageQuery, fetch_page
+from chalkline.infra.database import fetch_rows, get_session
+from chalkline.infra.socket_server import emit_after_commit, get_user_room
+from chalkline.modules.notices.models import Notice, NoticeCategory, NoticePreferences
+from chalkline.modules.notices.preferences import is_silenced, serialize_preferences
+from chalkline.modules.notices.schemas import NoticeEvent, NoticePage, NoticeResponse
+from chalkline.modules.schools.models import School
+from chalkline.modules.users.models import User
+
+# These bounds leave room for a long `url` in the 4,096 bytes of a push.
+MAX_TITLE_LENGTH = 100
+MAX_BODY_LENGTH = 240
+RESPONSE_COLUMNS = [getattr(Notice, name) for name in NoticeResponse.model_fields]
+
+
+@dataclass(frozen=True)
+class DeepLink:
+    """`screen` is the `deepLink` name of one of the app's screens."""
+
+    screen: str
+    record_id: UUID | None = None
+
+    def __str__(self) -> str:
+        return f"app://{self.screen}/{self.record_id}" if self.record_id else f"app://{self.screen}"
+
+
+@dataclass(frozen=True)
+class Recipient:
+    user_id: UUID
+    school_id: UUID
+    is_silenced: bool
+
+
+def send_notice(
+    recipient_ids: Iterable[UUID],
+    *,
+    category: NoticeCategory,
+    title: str,
+    body: str,
+    deep_link: DeepLink,
+    actor_id: UUID | None,
+    url: str | None = None,
+    collapse_key: str | None = None,
+    is_list_only: bool = False,
+) -> None:
+    """List, emit and push a notice for each active user in `recipient_ids` except `actor_id`.
+
+    Runs two statements, and needs no tenant or current user. The notice replaces a recipient's
+    earlier one with the same `collapse_key`. With `is_list_only` no phone shows it.
+    """
+    if url is not None and not url.lower().startswith("https://"):
+        raise ValueError(f"url must start with https://, got {url!r}")
+    now = get_current_time()
+    content = {
+        "category": category,
+        "title": _truncate_text(title, MAX_TITLE_LENGTH),
+        "body": _truncate_text(body, MAX_BODY_LENGTH),
+        "deep_link": str(deep_link),
+        "url": url,
+        "collapse_key": collapse_key,
+        "created_at": now,
+        "is_read": False,
+        "push_attempt_count": 0,
+    }
+    rows = [
+        {
+            **content,
+            "id": uuid4(),
+            "school_id": recipient.school_id,
+            "user_id": recipient.user_id,
+            "push_at": None if is_list_only or recipient.is_silenced else now,
+        }
+        for recipient in list_recipients(recipient_ids, category)
+        if recipient.user_id != actor_id
+    ]
+    if not rows:
+        return
+
+    statement = insert(Notice).values(rows)
+    upsert = statement.on_conflict_do_update(
+        index_elements=[Notice.user_id, Notice.collapse_key],
+        set_={name: statement.excluded[name] for name in [*content, "push_at"]},
+    )
+    for row in fetch_rows(upsert.returning(*RESPONSE_COLUMNS, Notice.user_id, Notice.push_at)):
+        event = NoticeEvent(
+            notice=NoticeResponse.model_validate(row), is_silent=row["push_at"] is None
+        )
+        emit_after_commit("notice:new", event, [get_user_room(row["user_id"])])
+
+
+def list_recipients(user_ids: Iterable[UUID], category: NoticeCategory) -> list[Recipient]:
+    """Return the active users in `user_ids`, ordered by id so that upserts cannot deadlock."""
+    now = get_current_time()
+    rows = get_session().execute(
+        select(User.id, User.school_id, School.time_zone, NoticePreferences)
+        .join_from(User, School, School.id == User.school_id)
+        .outerjoin(NoticePreferences, NoticePreferences.user_id == User.id)
+        .where(User.id.in_(list(user_ids)), User.is_active)
+        .order_by(User.id)
+    )
+    return [
+        Recipient(
+            user_id,
+            school_id,
+            is_silenced(serialize_preferences(preferences), category, at=now, time_zone=time_zone),
+        )
+        for user_id, school_id, time_zone, preferences in rows
+    ]
+
+
+def list_notices(user_id: UUID, query: PageQuery) -> NoticePage:
+    statement = select(*RESPONSE_COLUMNS).where(Notice.user_id == user_id)
+    page = fetch_page(statement, query, [Notice.created_at, Notice.id], is_descending=True)
+    return NoticePage.model_validate(page)
+
+
+def count_unread_notices(user_id: UUID) -> int:
+    statement = select(func.count(Notice.id)).where(Notice.user_id == user_id, ~Notice.is_read)
+    return get_session().execute(statement).scalar_one()
+
+
+def mark_notices_read(user_id: UUID, condition: ColumnElement[bool]) -> None:
+    """Mark the notices of `user_id` that match `condition` as read, and cancel their pushes."""
+    get_session().execute(
+        update(Notice)
+        .where(Notice.user_id == user_id, ~Notice.is_read, condition)
+        .values(is_read=True, push_at=None)
+    )
+
+
+def _truncate_text(text: str, max_length: int) -> str:
+    return text if len(text) <= max_length else f"{text[: max_length - 1]}…"

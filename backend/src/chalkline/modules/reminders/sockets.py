@@ -1,0 +1,3 @@
+from chalkline.modules.reminders.schemas import ReminderChangedEvent
+
+SERVER_EVENTS = {"reminder:changed": ReminderChangedEvent}
