@@ -17,6 +17,10 @@ export async function fillField(label: string, text: string) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
 }
 
+export async function setSwitch(name: string, value: boolean) {
+  fireEvent(await screen.findByRole('switch', { name }), 'valueChange', value);
+}
+
 /** Chooses `optionName` in the `FormSelectField` labelled `label`. */
 export async function selectOption(label: string, optionName: string | RegExp) {
   await pressButton(new RegExp(`^${label}: `));

@@ -1,7 +1,10 @@
 import type { Adapters } from '@chalkline/staff-app/adapters';
 
+import { FakeFiles } from './fake-files';
+import { FakeLinks } from './fake-links';
 import { FakeLocation } from './fake-location';
 import { FakeNetwork } from './fake-network';
+import { FakeNotifications } from './fake-notifications';
 import { fakeTokenStore } from './fake-token-store';
 import { FakeDateTimePicker } from './FakeDateTimePicker';
 import { FakeMap } from './FakeMap';
@@ -9,6 +12,9 @@ import { FakeMap } from './FakeMap';
 export interface FakeAdapters extends Adapters {
   network: FakeNetwork;
   location: FakeLocation;
+  files: FakeFiles;
+  links: FakeLinks;
+  notifications: FakeNotifications;
 }
 
 export function createFakeAdapters(): FakeAdapters {
@@ -17,6 +23,9 @@ export function createFakeAdapters(): FakeAdapters {
     network: new FakeNetwork(),
     map: { isAvailable: true, MapView: FakeMap },
     location: new FakeLocation(),
+    files: new FakeFiles(),
+    links: new FakeLinks(),
+    notifications: new FakeNotifications(),
     openSettings: async () => console.info('A phone would open its settings now.'),
     DateTimePicker: FakeDateTimePicker,
   };

@@ -15,11 +15,30 @@ export interface TokenStore {
   deleteTokens(): Promise<void>;
 }
 
+/** A file on the phone. */
+export interface LocalFile {
+  uri: string;
+  name: string;
+  mime: string;
+  sizeBytes: number;
+}
+
+/** Reads local files, and keeps the files of queued writes where the OS cannot clear them. */
+export interface FileStore {
+  /** Returns a multipart body whose `file` part is `file`. */
+  createFormData(file: LocalFile): Promise<FormData>;
+  storeFile(writeId: string, fileId: string, sourceUri: string): Promise<void>;
+  /** Returns null if the copy is missing. The URI can change between launches. */
+  findStoredUri(writeId: string, fileId: string): string | null;
+  deleteStoredFiles(writeId: string): void;
+}
+
 export interface ApiConfig {
   /** The server's origin, without a trailing slash. */
   baseUrl: string;
   storage: KeyValueStorage;
   tokenStore: TokenStore;
+  fileStore: FileStore;
   createUuid(): string;
 }
 

@@ -1,6 +1,7 @@
 import type { Account } from './auth/auth.store';
 import type { OperationId } from './cache/query-client';
 import type { WriteDefinition } from './queue/write-definition';
+import type { ApiSocket } from './socket/socket.client';
 
 /** What one API domain contributes to a user session. */
 export interface Domain {
@@ -9,4 +10,6 @@ export interface Domain {
   persistedOperations?: readonly OperationId[];
   /** Fetches what those screens need. Runs at sign-in, on foregrounding and on reconnection. */
   prefetchQueries?(account: Account): Promise<void>;
+  /** Adds the listeners that keep the cache current. Runs once per user session. */
+  subscribeToEvents?(socket: ApiSocket): void;
 }

@@ -1,3 +1,4 @@
+import { cancelAllUploads, uploadAttachment } from './attachments/uploads';
 import { refreshAccount } from './auth/auth.api';
 import { useAuthStore } from './auth/auth.store';
 import { invalidateOperations, queryClient } from './cache/query-client';
@@ -5,11 +6,12 @@ import { persistQueries, restoreQueries, waitForStoredQueries } from './cache/qu
 import { getApiConfig } from './config';
 import { DOMAINS } from './domains';
 import { isTransientError } from './http/errors';
+import { listQueuedFiles } from './queue/queued-files';
 import type { QueuedWrite } from './queue/queued-write';
 import { WriteQueue } from './queue/write-queue';
 import { useWriteQueueStore } from './queue/write-queue.store';
 import { useConnectivityStore } from './socket/connectivity.store';
-import { SocketClient } from './socket/socket.client';
+import { SocketClient, type ApiSocket } from './socket/socket.client';
 
 const WRITE_DEFINITIONS = DOMAINS.flatMap(({ writes = [] }) => writes);
 const PERSISTED_OPERATIONS = DOMAINS.flatMap(({ persistedOperations = [] }) => persistedOperations);
@@ -27,13 +29,19 @@ export class UserSession {
       userId,
       storage: getApiConfig().storage,
       sendWrite,
+      deleteFiles: (writeId) => getApiConfig().fileStore.deleteStoredFiles(writeId),
       onChange: (state) => useWriteQueueStore.setState(state),
     });
-    this.socketClient.socket.on('connect', () => {
+    this.socket.on('connect', () => {
       // Events may have been missed while the socket was closed.
       void queryClient.invalidateQueries(undefined, { cancelRefetch: false });
       this.synchronizeData();
     });
+    DOMAINS.forEach((domain) => domain.subscribeToEvents?.(this.socket));
+  }
+
+  get socket(): ApiSocket {
+    return this.socketClient.socket;
   }
 
   /** Resolves once the stored cache and queue are loaded. Needs no network. */
@@ -47,6 +55,7 @@ export class UserSession {
   stop(): void {
     this.socketClient.disconnect();
     this.queue.stop();
+    cancelAllUploads();
     this.stopPersisting?.();
     queryClient.clear();
     useWriteQueueStore.setState(useWriteQueueStore.getInitialState());
@@ -83,6 +92,9 @@ async function sendWrite(write: QueuedWrite, signal: AbortSignal): Promise<unkno
     throw new Error(`No domain defines a write for operationId ${write.operationId}.`);
   }
   try {
+    for (const file of listQueuedFiles(write)) {
+      await uploadAttachment(file);
+    }
     const headers = { 'Idempotency-Key': write.id };
     const { data } = await definition.sendRequest(write.variables, { headers, signal });
     await definition.updateCache?.(data, write.variables);

@@ -14,6 +14,11 @@ interface MockRequest {
 type MockResponse = [status: number, body: unknown];
 type Handler = (request: MockRequest) => MockResponse | Promise<MockResponse>;
 
+/** A `*` in place of a route's last segment matches an id that the app generates. */
+function listRouteKeys({ route }: MockRequest) {
+  return [route, route.replace(/[^/]+$/, '*')];
+}
+
 class MockSocket extends EventEmitter {
   connected = false;
 
@@ -57,7 +62,7 @@ class MockServer {
   }
 
   listRequests(route: string) {
-    return this.requests.filter((request) => request.route === route);
+    return this.requests.filter((request) => listRouteKeys(request).includes(route));
   }
 
   async dispatchRequest(config: InternalAxiosRequestConfig) {
@@ -69,7 +74,9 @@ class MockServer {
       headers: config.headers.concat(),
     };
     this.requests.push(request);
-    const handler = this.handlers.get(request.route);
+    const handler = listRouteKeys(request)
+      .map((key) => this.handlers.get(key))
+      .find(Boolean);
     if (!handler) {
       throw new AxiosError(`No handler for ${request.route}`, AxiosError.ERR_NETWORK, config);
     }

@@ -2,14 +2,20 @@ import type { TokenStore } from '@chalkline/api-client';
 import { createContext, use, type ComponentType } from 'react';
 
 import type { DateTimePickerProps } from './date-time-picker';
+import type { FilesAdapter } from './files';
+import type { LinksAdapter } from './links';
 import type { LocationAdapter } from './location';
 import type { MapAdapter } from './map';
 import type { NetworkAdapter } from './network';
+import type { NotificationsAdapter } from './notifications';
 
 export type * from './date-time-picker';
+export type * from './files';
+export type * from './links';
 export type * from './location';
 export * from './map';
 export type * from './network';
+export type * from './notifications';
 
 /** Everything that the app needs from the device and that cannot run everywhere. */
 export interface Adapters {
@@ -17,6 +23,9 @@ export interface Adapters {
   network: NetworkAdapter;
   map: MapAdapter;
   location: LocationAdapter;
+  files: FilesAdapter;
+  links: LinksAdapter;
+  notifications: NotificationsAdapter;
   /** Opens this app's page in the phone's settings. */
   openSettings(): Promise<void>;
   DateTimePicker: ComponentType<DateTimePickerProps>;

@@ -17,14 +17,14 @@ export function ApiClientGate({
   apiUrl,
   children,
 }: PropsWithChildren<{ apiUrl: string }>): ReactNode {
-  const { tokenStore, network } = useAdapters();
+  const { tokenStore, network, files: fileStore } = useAdapters();
   const isRestored = useLifecycleStore((state) => state.isRestored);
   const error = useLifecycleStore((state) => state.error);
 
   useEffect(() => {
     const baseUrl = apiUrl.replace(/\/$/, '');
-    return startApiClient({ baseUrl, storage: AsyncStorage, tokenStore, createUuid });
-  }, [apiUrl, tokenStore]);
+    return startApiClient({ baseUrl, storage: AsyncStorage, tokenStore, fileStore, createUuid });
+  }, [apiUrl, tokenStore, fileStore]);
 
   useEffect(() => {
     void network.checkConnection().then(reportNetworkState);

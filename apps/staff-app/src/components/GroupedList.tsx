@@ -1,5 +1,5 @@
 import type { PagedQueryState, QueryState } from '@chalkline/api-client';
-import { Button, GroupItem, spacing, Stack } from '@chalkline/ui';
+import { Button, GroupItem, SectionLabel, spacing, Stack } from '@chalkline/ui';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -12,6 +12,8 @@ export interface GroupedListProps<Item> {
   subject: string;
   /** Usually returns a `ListRow`. */
   renderRow(item: Item): ReactNode;
+  /** Consecutive items with the same label form one card under that label. */
+  getSectionLabel?(item: Item): string;
   /** Usually a `StateCard`. */
   emptyState: ReactElement;
   /** Scrolls with the list, and stays mounted while the list loads. */
@@ -23,21 +25,30 @@ export function GroupedList<Item extends { id: string }>({
   query,
   subject,
   renderRow,
+  getSectionLabel,
   emptyState,
   header,
 }: GroupedListProps<Item>): ReactNode {
   const items = query.data ?? [];
+  const labels = items.map((item) => getSectionLabel?.(item) ?? '');
   const fetchNextPage =
     'hasNextPage' in query && query.hasNextPage ? query.fetchNextPage : undefined;
   return (
     <ListContent
       data={items}
       keyExtractor={({ id }) => id}
-      renderItem={({ item, index }) => (
-        <GroupItem isFirst={index === 0} isLast={index === items.length - 1}>
-          {renderRow(item)}
-        </GroupItem>
-      )}
+      renderItem={({ item, index }) => {
+        const label = labels[index];
+        const isFirst = label !== labels[index - 1];
+        return (
+          <Stack style={isFirst && index > 0 && styles.section}>
+            {isFirst && label ? <SectionLabel label={label} /> : null}
+            <GroupItem isFirst={isFirst} isLast={label !== labels[index + 1]}>
+              {renderRow(item)}
+            </GroupItem>
+          </Stack>
+        );
+      }}
       ListHeaderComponent={header ? <Stack style={styles.header}>{header}</Stack> : null}
       ListEmptyComponent={
         query.data ? emptyState : <QueryPlaceholder query={query} subject={subject} />
@@ -55,4 +66,5 @@ export function GroupedList<Item extends { id: string }>({
 
 const styles = StyleSheet.create({
   header: { paddingBottom: spacing.md },
+  section: { paddingTop: spacing.md },
 });

@@ -7,6 +7,8 @@ import { useEffect, useMemo, type ReactNode } from 'react';
 import { SchoolCodeScreen } from '../features/account/SchoolCodeScreen';
 import { SignInScreen } from '../features/account/SignInScreen';
 import { TemporaryPasswordScreen } from '../features/account/TemporaryPasswordScreen';
+import { useSignedOutCleanup } from '../features/notices/use-notifications';
+import { useIncomingLinks } from './deep-links';
 import { navigationRef } from './navigation-ref';
 import { SignedInStack } from './SignedInStack';
 
@@ -19,6 +21,8 @@ export function RootNavigator({ signInFooter }: RootNavigatorProps): ReactNode {
   const account = useAuthStore((state) => state.account);
   const theme = useNavigationTheme();
   useEffect(() => SplashScreen.hide(), []);
+  useIncomingLinks();
+  useSignedOutCleanup(account === null);
 
   return (
     <AccountContext value={account}>

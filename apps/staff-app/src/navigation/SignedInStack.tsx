@@ -5,6 +5,7 @@ import { useMemo, type ReactNode } from 'react';
 import { PermittedScreensContext } from './permitted-screens';
 import { RoleTabs } from './RoleTabs';
 import { SCREENS } from './screens';
+import { SessionEffects } from './SessionEffects';
 
 const Stack = createNativeStackNavigator();
 
@@ -27,6 +28,7 @@ export function SignedInStack(): ReactNode {
           <Stack.Screen key={name} name={name} component={component} />
         ))}
       </Stack.Navigator>
+      <SessionEffects />
     </PermittedScreensContext>
   );
 }

@@ -21,6 +21,8 @@ export interface ScreenDefinition {
   component: ComponentType;
   /** The roles that may open the screen. Omit it to allow all staff. */
   roles?: readonly Role[];
+  /** `app://<deepLink>/<id>` opens the screen, with `<id>` as its route param `id`. */
+  deepLink?: string;
   /** Makes the screen a tab (see `getTabNames`) or else a row in More. */
   entry?: ScreenEntry;
 }

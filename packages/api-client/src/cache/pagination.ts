@@ -18,6 +18,8 @@ export interface ListQueryOptions<Item> {
 export const CURSOR_PAGINATION = {
   initialPageParam: '',
   getNextPageParam: ({ nextCursor }: { nextCursor: string | null }): string | null => nextCursor,
+  // The generated options type `select` with unresolved type parameters, which hides the page type.
+  select: undefined,
 };
 
 /** Flattens the loaded pages of `query` into one list. */

@@ -7,7 +7,7 @@ import { publicClient, REQUEST_TIMEOUT_MS } from './public-client';
 
 const BEARER_PREFIX = 'Bearer ';
 
-const authenticatedAxios = create();
+export const authenticatedAxios = create();
 const retryAxios = create();
 
 authenticatedAxios.interceptors.request.use(async (request) => {

@@ -1,3 +1,4 @@
+import type { LocalAttachment } from '../attachments/attachment';
 import type { ErrorResponse } from '../generated';
 
 /** What the "Not saved" list shows for a write, in the user's words. */
@@ -16,6 +17,8 @@ export interface QueuedWrite<Variables = unknown> {
   sequence: number;
   operationId: string;
   variables: Variables;
+  /** Uploaded before the write is sent. Read them with `listQueuedFiles`. */
+  files?: readonly LocalAttachment[];
   summary: WriteSummary;
   createdAt: string;
   /** The server's reason for refusing the write, or null while the write is pending. */

@@ -1,6 +1,7 @@
+import { isLocalAttachment, type Attachment } from '../attachments/attachment';
 import type { OperationId } from '../cache/query-client';
 import { getCurrentTimestamp } from '../clock/clock';
-import { createUuid } from '../config';
+import { createUuid, getApiConfig } from '../config';
 import type { QueuedWrite, WriteSummary } from './queued-write';
 import type { WriteObserver } from './write-queue';
 import { getWriteQueue } from './write-queue.store';
@@ -37,15 +38,31 @@ export function matchesDefinition<Variables>(
   return write.operationId === definition.operationId;
 }
 
+interface EnqueueOptions {
+  /** The attachments that `variables` refers to. The write carries the local ones. */
+  attachments?: readonly Attachment[];
+  observer?: WriteObserver;
+}
+
 /** Queues a write and resolves once it is stored, without waiting for the network. */
 export async function enqueueWrite<Variables>(
   { operationId }: WriteDefinition<Variables>,
   variables: NoInfer<Variables>,
   summary: WriteSummary,
-  observer?: WriteObserver,
+  { attachments = [], observer }: EnqueueOptions = {},
 ): Promise<void> {
-  await getWriteQueue().enqueueWrite(
-    { id: createUuid(), createdAt: getCurrentTimestamp(), operationId, variables, summary },
-    observer,
-  );
+  const queue = getWriteQueue();
+  const { fileStore } = getApiConfig();
+  const id = createUuid();
+  const createdAt = getCurrentTimestamp();
+  const files = attachments.filter(isLocalAttachment);
+  try {
+    for (const file of files) {
+      await fileStore.storeFile(id, file.id, file.uri);
+    }
+    await queue.enqueueWrite({ id, createdAt, operationId, variables, files, summary }, observer);
+  } catch (error) {
+    fileStore.deleteStoredFiles(id);
+    throw error;
+  }
 }

@@ -1,8 +1,10 @@
 import { useCallback, useEffect, useRef } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
+import type { Attachment } from '../attachments/attachment';
 import type { QueuedWrite, WriteSummary } from './queued-write';
 import { enqueueWrite, type WriteDefinition } from './write-definition';
+import type { WriteObserver } from './write-queue';
 import { useWriteQueueStore } from './write-queue.store';
 
 export type WriteResult<Response = unknown> =
@@ -11,6 +13,7 @@ export type WriteResult<Response = unknown> =
 export type SubmitWrite<Variables, Response> = (
   variables: Variables,
   summary: WriteSummary,
+  attachments?: readonly Attachment[],
 ) => Promise<WriteResult<Response>>;
 
 interface QueueStatus {
@@ -36,16 +39,17 @@ export function useSubmitWrite<Variables, Response>(
   }, []);
 
   return useCallback(
-    (variables, summary) =>
+    (variables, summary, attachments) =>
       new Promise((resolve, reject) => {
-        enqueueWrite(definition, variables, summary, {
+        const observer: WriteObserver = {
           onSaved: (response: Response) => resolve({ status: 'saved', response }),
           onDelayed: () => resolve({ status: 'pending' }),
           onRejected: (error) => {
             reject(error);
             return isMountedRef.current;
           },
-        }).catch(reject);
+        };
+        enqueueWrite(definition, variables, summary, { attachments, observer }).catch(reject);
       }),
     [definition],
   );

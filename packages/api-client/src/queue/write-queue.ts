@@ -25,6 +25,7 @@ interface WriteQueueOptions {
   userId: string;
   storage: KeyValueStorage;
   sendWrite(write: QueuedWrite, signal: AbortSignal): Promise<unknown>;
+  deleteFiles(writeId: string): void;
   onChange(state: WriteQueueState): void;
 }
 
@@ -90,8 +91,12 @@ export class WriteQueue {
   }
 
   async removeWrite(writeId: string): Promise<void> {
+    const hasFiles = this.writes.some(({ id, files = [] }) => id === writeId && files.length > 0);
     await this.options.storage.removeItem(this.keyPrefix + writeId);
     this.setWrites(this.writes.filter(({ id }) => id !== writeId));
+    if (hasFiles) {
+      this.options.deleteFiles(writeId);
+    }
   }
 
   /** Sends the pending writes without waiting for the retry delay. */

@@ -3,15 +3,20 @@ import { io, type Socket } from 'socket.io-client';
 import { getAccessToken, replaceAccessToken } from '../auth/tokens';
 import { getRetryDelayMs } from '../backoff';
 import { getApiConfig } from '../config';
+import type { ClientEvents, ServerEvents } from '../generated';
 import { REQUEST_TIMEOUT_MS } from '../http/public-client';
 import { useConnectivityStore } from './connectivity.store';
+
+type EventListeners<Events> = { [Name in keyof Events]: (payload: Events[Name]) => void };
+
+export type ApiSocket = Socket<EventListeners<ServerEvents>, EventListeners<ClientEvents>>;
 
 /**
  * The user session's one socket. It replaces socket.io's own reconnection, which gives up when the
  * server closes or refuses the connection, as it does whenever a token expires.
  */
 export class SocketClient {
-  readonly socket: Socket;
+  readonly socket: ApiSocket;
   private isEnabled = false;
   private isConnecting = false;
   private failureCount = 0;

@@ -38,6 +38,7 @@ export const brandColors = {
   heroOverlay: 'rgba(255, 255, 255, 0.14)',
   heroControl: 'rgba(22, 16, 80, 0.32)',
   imageScrim: 'rgba(13, 19, 36, 0.62)',
+  imageBackground: '#070B16',
 } as const;
 
 export const lightPalette: Palette = {

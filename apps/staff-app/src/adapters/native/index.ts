@@ -1,10 +1,13 @@
 import { Linking } from 'react-native';
 
 import type { Adapters } from '..';
+import { nativeFiles } from './files';
+import { nativeLinks } from './links';
 import { nativeLocation } from './location';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
 import { nativeMap } from './NativeMap';
 import { nativeNetwork } from './network';
+import { nativeNotifications } from './notifications';
 import { nativeTokenStore } from './token-store';
 
 export const nativeAdapters: Adapters = {
@@ -12,6 +15,9 @@ export const nativeAdapters: Adapters = {
   network: nativeNetwork,
   map: nativeMap,
   location: nativeLocation,
+  files: nativeFiles,
+  links: nativeLinks,
+  notifications: nativeNotifications,
   openSettings: () => Linking.openSettings(),
   DateTimePicker: NativeDateTimePicker,
 };

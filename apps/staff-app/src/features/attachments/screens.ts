@@ -1,3 +1,13 @@
 import type { ScreenDefinition } from '../../navigation/screen-definition';
+import { ImageEditorScreen } from './ImageEditorScreen';
 
-export const attachmentScreens: ScreenDefinition[] = [];
+declare global {
+  interface ScreenParams {
+    /** `useAttachmentPicker` opens it. */
+    ImageEditor: undefined;
+  }
+}
+
+export const attachmentScreens: ScreenDefinition[] = [
+  { name: 'ImageEditor', component: ImageEditorScreen },
+];

@@ -1,0 +1,72 @@
+import { useIsOffline, useSubmitWrite, type ReminderResponse } from '@chalkline/api-client';
+import { rejectReminderWrite } from '@chalkline/api-client/reminders';
+import { Button, Sheet, useToast } from '@chalkline/ui';
+import { XCircleIcon } from 'phosphor-react-native/src/icons/XCircle';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { createSubmitHandler } from '../../components/forms/create-submit-handler';
+import { FormError } from '../../components/forms/FormError';
+import { FormTextField } from '../../components/forms/FormTextField';
+import { getResultMessage } from '../../components/use-write-action';
+
+const MAX_REASON_LENGTH = 500;
+
+interface RejectSheetProps {
+  /** Null closes the sheet, which keeps the typed reason for the next opening. */
+  reminder: ReminderResponse | null;
+  onDismiss(): void;
+  onFinish(): void;
+}
+
+export function RejectSheet({ reminder, onDismiss, onFinish }: RejectSheetProps): ReactNode {
+  const form = useForm({ defaultValues: { reason: '' } });
+  const rejectReminder = useSubmitWrite(rejectReminderWrite);
+  const showToast = useToast();
+  const isOffline = useIsOffline();
+  if (!reminder) {
+    return null;
+  }
+
+  const submitForm = createSubmitHandler(form, async ({ reason }) => {
+    const result = await rejectReminder(
+      { path: { reminder_id: reminder.id }, body: { version: reminder.version, reason } },
+      { title: 'Reject request', detail: `${reminder.text}\nReason: ${reason}` },
+    );
+    showToast(getResultMessage(result, 'Request rejected'));
+    onDismiss();
+    onFinish();
+  });
+
+  return (
+    <Sheet
+      title="Reject this request"
+      message={`${reminder.ownerName} will see your reason.`}
+      icon={XCircleIcon}
+      hue="error"
+      onDismiss={onDismiss}
+      footer={
+        <>
+          <Button
+            label="Reject request"
+            hue="error"
+            isLoading={form.formState.isSubmitting}
+            isDisabled={isOffline}
+            onPress={submitForm}
+          />
+          <Button label="Cancel" variant="tonal" hue="neutral" onPress={onDismiss} />
+        </>
+      }
+    >
+      <FormError control={form.control} />
+      <FormTextField
+        control={form.control}
+        name="reason"
+        rules={{ validate: (reason) => reason.trim() !== '' || 'Give a reason.' }}
+        label="Reason"
+        multiline
+        maxLength={MAX_REASON_LENGTH}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,6 @@
+export * from './notices.hooks';
+export {
+  markAllNoticesReadWrite,
+  markNoticeRead,
+  updateNotificationSettingsWrite,
+} from './notices.writes';

@@ -1,0 +1,2 @@
+export * from './reminders.hooks';
+export * from './reminders.writes';
