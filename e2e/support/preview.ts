@@ -65,6 +65,34 @@ export class Preview {
     await this.page.getByRole('textbox', { name: label, exact: true }).fill(text);
   }
 
+  /** Presses `buttonName` and answers the file picker that it opens. */
+  async pickFiles(buttonName: string, files: { name: string; mimeType: string; buffer: Buffer }[]) {
+    const fileChooser = this.page.waitForEvent('filechooser');
+    await this.pressButton(buttonName);
+    await (await fileChooser).setFiles(files);
+  }
+
+  /** Draws a landscape of 4032 × 3024 pixels, as a phone's camera takes, for `pickFiles`. */
+  async createPhoto(name: string, skyColor = 'skyblue') {
+    const dataUrl = await this.page.evaluate((background) => {
+      const canvas = Object.assign(document.createElement('canvas'), { width: 4032, height: 3024 });
+      const context = canvas.getContext('2d');
+      for (const [color, x, y, radius] of [
+        [background, 2000, 1500, 3000],
+        ['gold', 3000, 750, 380],
+        ['mediumseagreen', 800, 3700, 2000],
+        ['seagreen', 3300, 4500, 2500],
+      ]) {
+        context.fillStyle = color;
+        context.beginPath();
+        context.arc(x, y, radius, 0, 2 * Math.PI);
+        context.fill();
+      }
+      return canvas.toDataURL('image/jpeg');
+    }, skyColor);
+    return { name, mimeType: 'image/jpeg', buffer: Buffer.from(dataUrl.split(',')[1], 'base64') };
+  }
+
   /** Locates `text` on the topmost screen. */
   getText(text: string | RegExp) {
     const exposedElements = this.page.locator(':not([aria-hidden="true"] *)');

@@ -28,3 +28,8 @@ export async function createUserClient(schoolCode: string, username: string) {
   });
   return Object.assign(client, { accessToken: data.accessToken, account: data.account });
 }
+
+/** Returns the notices that the server's fake `PushGateway` has sent to `userId`. */
+export async function listPushes(userId: string) {
+  return (await create().get(`http://127.0.0.1:${getApiPort()}/dev/pushes/${userId}`)).data;
+}
