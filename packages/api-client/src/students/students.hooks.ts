@@ -22,7 +22,6 @@ export function useStudents(
     ...listStudentsInfiniteOptions({ query }),
     ...CURSOR_PAGINATION,
     placeholderData: keepPreviousData,
-    select: (data) => data,
   });
   return usePagedItems(result);
 }
@@ -36,7 +35,6 @@ export function useGuardians(search: string): PagedQueryState<GuardianMatchRespo
     ...listGuardiansInfiniteOptions({ query: { search } }),
     ...CURSOR_PAGINATION,
     placeholderData: keepPreviousData,
-    select: (data) => data,
   });
   return usePagedItems(result);
 }

@@ -14,7 +14,6 @@ export function useUsers(query: api.ListUsersData['query']): PagedQueryState<api
     ...listUsersInfiniteOptions({ query }),
     ...CURSOR_PAGINATION,
     placeholderData: keepPreviousData,
-    select: (data) => data,
   });
   return usePagedItems(result);
 }
