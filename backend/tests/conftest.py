@@ -6,6 +6,7 @@ from chalkline.common.current_user import Role
 from chalkline.infra.database import Model
 from dev.server.databases import create_temporary_database
 from dev.server.fake_push_gateway import FakePushGateway
+from dev.server.fake_receipt_verifier import FakeReceiptVerifier
 from dev.server.settings import create_dev_settings
 from tests.support.clients import ApiClient, create_user_client
 from tests.support.database import session
@@ -18,7 +19,7 @@ pytest_plugins = ["tests.trips.fixtures"]
 def app(tmp_path_factory):
     with create_temporary_database() as database_url:
         settings = create_dev_settings(database_url, tmp_path_factory.mktemp("uploads"))
-        app = create_app(settings, FakePushGateway())
+        app = create_app(settings, FakePushGateway(), FakeReceiptVerifier())
         app.test_client_class = ApiClient
         engine = app.extensions["engine"]
         session.configure(bind=engine.execution_options(isolation_level="AUTOCOMMIT"))

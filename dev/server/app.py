@@ -8,6 +8,7 @@ from chalkline.app import create_app, start_jobs
 from chalkline.common.access_rules import allow_public
 from chalkline.common.application import Application
 from dev.server.fake_push_gateway import FakePushGateway
+from dev.server.fake_receipt_verifier import FakeReceiptVerifier
 from dev.server.scenario_routes import blueprint as scenario_blueprint
 from dev.server.settings import create_dev_settings
 
@@ -17,7 +18,7 @@ push_gateway = FakePushGateway()
 
 
 def create_dev_app() -> Application:
-    app = create_app(create_dev_settings(), push_gateway)
+    app = create_app(create_dev_settings(), push_gateway, FakeReceiptVerifier())
     CORS(app, origins=[PREVIEW_ORIGIN_PATTERN], max_age=600)
     start_jobs(app)
     return app

@@ -14,17 +14,21 @@ from chalkline.infra.socket_server import init_socket_server
 from chalkline.modules import import_module_files
 from chalkline.modules.notices.push import PushGateway
 from chalkline.modules.notices.relay import RelayPushGateway
+from chalkline.modules.subscriptions.receipts import ReceiptVerifier, UnavailableReceiptVerifier
 from chalkline.settings import Settings, load_settings
 
 
 def create_app(
-    settings: Settings | None = None, push_gateway: PushGateway | None = None
+    settings: Settings | None = None,
+    push_gateway: PushGateway | None = None,
+    receipt_verifier: ReceiptVerifier | None = None,
 ) -> Application:
     """Create the app. An omitted argument takes its production value."""
     settings = settings or load_settings()
     app = Application()
     app.extensions["settings"] = settings
     app.extensions["push_gateway"] = push_gateway or RelayPushGateway(settings)
+    app.extensions["receipt_verifier"] = receipt_verifier or UnavailableReceiptVerifier()
 
     import_module_files("models")
     init_database(app, settings.database_url)

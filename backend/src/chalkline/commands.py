@@ -10,6 +10,7 @@ from chalkline.infra.database import commit_transaction
 from chalkline.infra.migrations import upgrade_database
 from chalkline.infra.tenancy import set_tenant
 from chalkline.modules.auth import service as auth_service
+from chalkline.modules.learning.awards import issue_earned_awards
 from chalkline.modules.schools import service as schools_service
 from chalkline.modules.schools.access import find_school_by_code
 from chalkline.modules.schools.models import School
@@ -84,7 +85,9 @@ def reset_password(code: str, username: str) -> None:
 def set_plan(code: str, plan: Plan) -> None:
     """Set a school's subscription plan."""
     school = _get_school(code)
+    set_tenant(school.id)
     school.plan = plan
+    issue_earned_awards(plan)
     commit_transaction()
     click.echo(f"{school.name} is on the {plan} plan.")
 

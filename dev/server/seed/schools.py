@@ -4,13 +4,17 @@ from collections.abc import Callable
 
 from chalkline.common.current_user import Plan
 from dev.server.seed.accounts import DEMO_SCHOOL, EMPTY_SCHOOL, seed_school, seed_users
+from dev.server.seed.attendance import seed_attendance
 from dev.server.seed.branding import seed_branding
 from dev.server.seed.demo_school import DemoSchool
+from dev.server.seed.duties import seed_duties
 from dev.server.seed.guardians import seed_guardians
+from dev.server.seed.learning import seed_learning
 from dev.server.seed.people import seed_people
 from dev.server.seed.reminders import seed_reminders
 from dev.server.seed.timetable import seed_timetable
 from dev.server.seed.transport import seed_transport
+from dev.server.seed.trips import seed_trips
 
 DEMO_SEED_STEPS: list[Callable[[DemoSchool], None]] = [
     seed_branding,
@@ -19,6 +23,10 @@ DEMO_SEED_STEPS: list[Callable[[DemoSchool], None]] = [
     seed_timetable,
     seed_transport,
     seed_reminders,
+    seed_trips,
+    seed_attendance,
+    seed_duties,
+    seed_learning,
 ]
 
 

@@ -40,8 +40,19 @@ class CurrentUser:
 def set_current_user(user: CurrentUser) -> None:
     """Authenticate the current context as `user` and scope its session to the user's school."""
     g.current_user = user
-    set_tenant(user.school_id)
-    set_current_time_zone(user.time_zone)
+    set_current_school(user.school_id, user.time_zone, user.plan)
+
+
+def set_current_school(school_id: UUID, time_zone: str, plan: Plan) -> None:
+    """Scope the current context to the school of its authenticated caller."""
+    set_tenant(school_id)
+    set_current_time_zone(time_zone)
+    g.plan = plan
+
+
+def get_current_plan() -> Plan:
+    plan: Plan = g.plan
+    return plan
 
 
 def get_current_user() -> CurrentUser:

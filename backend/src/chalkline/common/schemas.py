@@ -1,6 +1,6 @@
 """Base classes and shared field types of the API's schemas."""
 
-from datetime import UTC, datetime
+from datetime import UTC, date, datetime
 from functools import cache
 from typing import Annotated, Any, TypeVar
 
@@ -27,9 +27,14 @@ def remove_duplicates(items: list[Item]) -> list[Item]:
     return list(dict.fromkeys(items))
 
 
-def _convert_to_utc(value: datetime) -> datetime:
+def _validate_year(value: date) -> date:
     if not 1970 <= value.year <= 2200:
         raise ValueError("Choose a date between 1970 and 2200.")
+    return value
+
+
+def _convert_to_utc(value: datetime) -> datetime:
+    _validate_year(value)
     return value.astimezone(UTC)
 
 
@@ -43,6 +48,7 @@ def _clamp_to_now(value: datetime) -> datetime:
 
 
 Name = Annotated[str, constrain_text(min_length=1, max_length=120)]
+CalendarDate = Annotated[date, AfterValidator(_validate_year)]
 Weekday = Annotated[int, Field(ge=1, le=7, description="ISO weekday: 1 is Monday.")]
 Latitude = Annotated[float, Field(ge=-90, le=90)]
 Longitude = Annotated[float, Field(ge=-180, le=180)]

@@ -26,7 +26,7 @@ class DeepLink:
     """`screen` is the `deepLink` name of one of the app's screens."""
 
     screen: str
-    record_id: UUID | None = None
+    record_id: UUID | str | None = None
 
     def __str__(self) -> str:
         return f"app://{self.screen}/{self.record_id}" if self.record_id else f"app://{self.screen}"
