@@ -1,10 +1,12 @@
 import type { Adapters } from '@chalkline/staff-app/adapters';
 
+import { FakeBilling } from './fake-billing';
 import { FakeFiles } from './fake-files';
 import { FakeLinks } from './fake-links';
 import { FakeLocation } from './fake-location';
 import { FakeNetwork } from './fake-network';
 import { FakeNotifications } from './fake-notifications';
+import { FakePrinter } from './fake-printer';
 import { fakeTokenStore } from './fake-token-store';
 import { FakeDateTimePicker } from './FakeDateTimePicker';
 import { FakeMap } from './FakeMap';
@@ -15,6 +17,7 @@ export interface FakeAdapters extends Adapters {
   files: FakeFiles;
   links: FakeLinks;
   notifications: FakeNotifications;
+  printer: FakePrinter;
 }
 
 export function createFakeAdapters(): FakeAdapters {
@@ -26,6 +29,8 @@ export function createFakeAdapters(): FakeAdapters {
     files: new FakeFiles(),
     links: new FakeLinks(),
     notifications: new FakeNotifications(),
+    billing: new FakeBilling(),
+    printer: new FakePrinter(),
     openSettings: async () => console.info('A phone would open its settings now.'),
     DateTimePicker: FakeDateTimePicker,
   };

@@ -1,3 +1,3 @@
 export * from './DemoAccountPicker';
 export * from './fake-adapters';
-export * from './fake-network';
+export * from './fake-billing';

@@ -1,8 +1,12 @@
+import { attendanceDomain } from './attendance/attendance.domain';
 import { busRoutesDomain } from './bus-routes/bus-routes.domain';
 import { classesDomain } from './classes/classes.domain';
 import type { Domain } from './domain';
+import { dutiesDomain } from './duties/duties.domain';
+import { learningDomain } from './learning/learning.domain';
 import { noticesDomain } from './notices/notices.domain';
 import { remindersDomain } from './reminders/reminders.domain';
+import { safetyAlertsDomain } from './safety-alerts/safety-alerts.domain';
 import { schoolsDomain } from './schools/schools.domain';
 import { studentsDomain } from './students/students.domain';
 import { subjectsDomain } from './subjects/subjects.domain';
@@ -11,6 +15,10 @@ import { tripsDomain } from './trips/trips.domain';
 import { usersDomain } from './users/users.domain';
 
 export const DOMAINS: readonly Domain[] = [
+  learningDomain,
+  safetyAlertsDomain,
+  dutiesDomain,
+  attendanceDomain,
   busRoutesDomain,
   classesDomain,
   noticesDomain,

@@ -1,5 +1,12 @@
 // Domain hooks have entry points of their own: `@chalkline/api-client/<domain>`.
-export { changePassword, clearSchool, selectSchool, signIn, signOut } from './auth/auth.api';
+export {
+  changePassword,
+  clearSchool,
+  refreshAccount,
+  selectSchool,
+  signIn,
+  signOut,
+} from './auth/auth.api';
 export * from './auth/auth.hooks';
 export { useAuthStore, type Account, type RememberedSchool } from './auth/auth.store';
 export { queryClient, refetchActiveQueries } from './cache/query-client';

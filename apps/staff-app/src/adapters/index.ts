@@ -1,6 +1,7 @@
 import type { TokenStore } from '@chalkline/api-client';
 import { createContext, use, type ComponentType } from 'react';
 
+import type { Billing } from './billing';
 import type { DateTimePickerProps } from './date-time-picker';
 import type { FilesAdapter } from './files';
 import type { LinksAdapter } from './links';
@@ -8,7 +9,9 @@ import type { LocationAdapter } from './location';
 import type { MapAdapter } from './map';
 import type { NetworkAdapter } from './network';
 import type { NotificationsAdapter } from './notifications';
+import type { PrinterAdapter } from './printer';
 
+export type * from './billing';
 export type * from './date-time-picker';
 export type * from './files';
 export type * from './links';
@@ -16,6 +19,7 @@ export type * from './location';
 export * from './map';
 export type * from './network';
 export type * from './notifications';
+export type * from './printer';
 
 /** Everything that the app needs from the device and that cannot run everywhere. */
 export interface Adapters {
@@ -26,6 +30,8 @@ export interface Adapters {
   files: FilesAdapter;
   links: LinksAdapter;
   notifications: NotificationsAdapter;
+  billing: Billing;
+  printer: PrinterAdapter;
   /** Opens this app's page in the phone's settings. */
   openSettings(): Promise<void>;
   DateTimePicker: ComponentType<DateTimePickerProps>;

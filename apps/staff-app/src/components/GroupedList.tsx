@@ -14,8 +14,8 @@ export interface GroupedListProps<Item> {
   renderRow(item: Item): ReactNode;
   /** Consecutive items with the same label form one card under that label. */
   getSectionLabel?(item: Item): string;
-  /** Usually a `StateCard`. */
-  emptyState: ReactElement;
+  /** Usually a `StateCard`. Omit it only if the list cannot be empty. */
+  emptyState?: ReactElement;
   /** Scrolls with the list, and stays mounted while the list loads. */
   header?: ReactNode;
 }

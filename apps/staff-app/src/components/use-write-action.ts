@@ -2,15 +2,20 @@ import { getErrorBody, useIsOffline, type WriteResult } from '@chalkline/api-cli
 import { useToast } from '@chalkline/ui';
 import { useMutation } from '@tanstack/react-query';
 
-interface WriteActionOptions {
-  submitWrite(): Promise<WriteResult>;
-  successMessage: string;
+/** Shown if a write cannot even be queued. */
+export const STORAGE_FAILURE_MESSAGE =
+  'Couldn’t save that on this phone. Free up some space and try again.';
+
+interface WriteActionOptions<Response> {
+  submitWrite(): Promise<WriteResult<Response>>;
+  /** Omit it if the screen itself shows the result. */
+  successMessage?: string;
   /** Runs once the write is saved or waiting to send, if the caller is still mounted. */
-  onFinish?(): void;
+  onFinish?(result: WriteResult<Response>): void;
 }
 
-interface WriteAction {
-  runAction(options: WriteActionOptions): void;
+interface WriteAction<Response> {
+  runAction(options: WriteActionOptions<Response>): void;
   /** Spread onto the `Button` that runs the action. */
   buttonProps: { isLoading: boolean; isDisabled: boolean };
 }
@@ -20,15 +25,20 @@ export function getResultMessage({ status }: WriteResult, successMessage: string
 }
 
 /** Runs an online write that has no form, such as Delete, and reports its outcome in a toast. */
-export function useWriteAction(): WriteAction {
+export function useWriteAction<Response = unknown>(): WriteAction<Response> {
   const showToast = useToast();
   const { mutate, isPending } = useMutation({
-    mutationFn: ({ submitWrite }: WriteActionOptions) => submitWrite(),
-    onSuccess: (result, { successMessage }) => showToast(getResultMessage(result, successMessage)),
+    mutationFn: ({ submitWrite }: WriteActionOptions<Response>) => submitWrite(),
+    onSuccess: (result, { successMessage = '' }) => {
+      const message = getResultMessage(result, successMessage);
+      if (message) {
+        showToast(message);
+      }
+    },
     onError: (error) => showToast(getErrorBody(error).message),
   });
   return {
-    runAction: (options) => mutate(options, { onSuccess: () => options.onFinish?.() }),
+    runAction: (options) => mutate(options, { onSuccess: (result) => options.onFinish?.(result) }),
     buttonProps: { isLoading: isPending, isDisabled: useIsOffline() },
   };
 }

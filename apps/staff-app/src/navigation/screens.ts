@@ -1,15 +1,20 @@
 import { accountScreens } from '../features/account/screens';
 import { adminConsoleScreens } from '../features/admin-console/screens';
 import { attachmentScreens } from '../features/attachments/screens';
+import { attendanceScreens } from '../features/attendance/screens';
 import { busRouteScreens } from '../features/bus-routes/screens';
 import { classScreens } from '../features/classes/screens';
+import { dutyScreens } from '../features/duties/screens';
 import { homeScreens } from '../features/home/screens';
+import { learningScreens } from '../features/learning/screens';
 import { moreScreens } from '../features/more/screens';
 import { noticeScreens } from '../features/notices/screens';
 import { reminderScreens } from '../features/reminders/screens';
+import { safetyAlertScreens } from '../features/safety-alerts/screens';
 import { studentProfileScreens } from '../features/student-profile/screens';
 import { studentScreens } from '../features/students/screens';
 import { subjectScreens } from '../features/subjects/screens';
+import { subscriptionScreens } from '../features/subscription/screens';
 import { timetableScreens } from '../features/timetable/screens';
 import { tripScreens } from '../features/trips/screens';
 import { unsentChangeScreens } from '../features/unsent-changes/screens';
@@ -31,6 +36,11 @@ export const SCREENS: readonly ScreenDefinition[] = [
   ...attachmentScreens,
   ...reminderScreens,
   ...noticeScreens,
+  ...attendanceScreens,
+  ...dutyScreens,
+  ...safetyAlertScreens,
+  ...learningScreens,
+  ...subscriptionScreens,
   ...unsentChangeScreens,
   ...accountScreens,
   ...moreScreens,

@@ -11,10 +11,7 @@ export interface ListQueryOptions<Item> {
   queryFn(context: { signal: AbortSignal }): Promise<Item[]>;
 }
 
-/**
- * Spread into `useInfiniteQuery` after a generated `<operation>InfiniteOptions`. Also pass
- * `select: (data) => data`, without which TypeScript cannot infer the type of the pages.
- */
+/** Spread into `useInfiniteQuery` after a generated `<operation>InfiniteOptions`. */
 export const CURSOR_PAGINATION = {
   initialPageParam: '',
   getNextPageParam: ({ nextCursor }: { nextCursor: string | null }): string | null => nextCursor,

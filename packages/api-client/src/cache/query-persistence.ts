@@ -47,6 +47,9 @@ export function persistQueries(userId: string, operationIds: readonly OperationI
   return queryClient.getQueryCache().subscribe((event) => {
     if (event.type === 'updated' && event.action.type === 'success' && isPersisted(event.query)) {
       storeQuery(userId, event.query);
+    } else if (event.type === 'removed' && isPersisted(event.query)) {
+      const storageKey = getUserPrefix(userId) + event.query.queryHash;
+      queueStorageWrite(storageKey, () => getApiConfig().storage.removeItem(storageKey));
     }
   });
 }
@@ -71,8 +74,12 @@ function storeQuery(userId: string, { queryHash, queryKey, state }: Query): void
     data: state.data,
     updatedAt: state.dataUpdatedAt,
   };
+  queueStorageWrite(storageKey, () => storage.setItem(storageKey, JSON.stringify(query)));
+}
+
+function queueStorageWrite(storageKey: string, writeEntry: () => Promise<void>): void {
   lastStorageWrite = lastStorageWrite
-    .then(() => storage.setItem(storageKey, JSON.stringify(query)))
+    .then(writeEntry)
     // The server still has this data, so a full disk must not block the write queue.
     .catch((error: unknown) => console.warn(`Cannot store ${storageKey}.`, error));
 }

@@ -1,2 +1,3 @@
+export * from './schools.api';
 export * from './schools.hooks';
 export * from './schools.writes';

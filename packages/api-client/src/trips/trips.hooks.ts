@@ -5,6 +5,7 @@ import type { QueryState } from '../cache/query-state';
 import type { DriverScheduleResponse, RouteRosterResponse, TripResponse } from '../generated';
 import {
   getDriverScheduleOptions,
+  getRiderAbsencesOptions,
   getTripRosterOptions,
 } from '../generated/@tanstack/react-query.gen';
 import type { QueuedWrite } from '../queue/queued-write';
@@ -42,6 +43,12 @@ export function useRiderStatuses(trip: DriverTrip): QueryState<RiderStatus[]> {
     return roster && listRiderStatuses(roster, writes);
   }, [trip, savedRoster, writes]);
   return { data, error, refetch };
+}
+
+/** Returns the ids of the riders of an afternoon trip who are not at school today. */
+export function useAbsentRiderIds(trip: TripResponse): readonly string[] | undefined {
+  const options = getRiderAbsencesOptions({ path: { trip_id: trip.id } });
+  return useQuery({ ...options, enabled: trip.direction === 'pm' }).data?.studentIds;
 }
 
 function listDriverTrips(

@@ -10,7 +10,7 @@ import { Touchable } from './Touchable';
 interface SegmentedControlProps<Value> {
   options: readonly Option<Value>[];
   value: Value;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 }
 
 /** Switches between two to four views of a screen. */

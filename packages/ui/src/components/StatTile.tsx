@@ -10,14 +10,25 @@ interface StatTileProps {
   value: string | number;
   label: string;
   hue: Hue;
+  /** For a row of four, or for long labels. */
+  isCompact?: boolean;
 }
 
 /** A figure with its label. Tiles in one `Row` share its width equally. */
-export function StatTile({ value, label, hue }: StatTileProps): ReactNode {
+export function StatTile({ value, label, hue, isCompact }: StatTileProps): ReactNode {
   const backgroundColor = useTheme().hues[hue].tint;
   return (
-    <View accessible aria-label={`${label}: ${value}`} style={[styles.tile, { backgroundColor }]}>
-      <Text variant="title" hue={hue} numberOfLines={1} adjustsFontSizeToFit>
+    <View
+      accessible
+      aria-label={`${label}: ${value}`}
+      style={[styles.tile, isCompact && styles.compactTile, { backgroundColor }]}
+    >
+      <Text
+        variant={isCompact ? 'section' : 'title'}
+        hue={hue}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
         {value}
       </Text>
       <Text variant="detail" hue={hue}>
@@ -29,4 +40,5 @@ export function StatTile({ value, label, hue }: StatTileProps): ReactNode {
 
 const styles = StyleSheet.create({
   tile: { flex: 1, alignSelf: 'stretch', padding: spacing.md, borderRadius: radius.tile },
+  compactTile: { alignItems: 'center', paddingHorizontal: spacing.xs, paddingVertical: 10 },
 });

@@ -34,6 +34,7 @@ export const brandColors = {
   accent: '#FCC93B',
   onAccent: '#2A2060',
   heroGradient: ['#312A8C', '#4F46E5', '#6D4FE6'],
+  ribbon: '#EC4899',
   onHero: '#FFFFFF',
   heroOverlay: 'rgba(255, 255, 255, 0.14)',
   heroControl: 'rgba(22, 16, 80, 0.32)',

@@ -1,6 +1,7 @@
 import { Linking } from 'react-native';
 
 import type { Adapters } from '..';
+import { nativeBilling } from './billing';
 import { nativeFiles } from './files';
 import { nativeLinks } from './links';
 import { nativeLocation } from './location';
@@ -8,6 +9,7 @@ import { NativeDateTimePicker } from './NativeDateTimePicker';
 import { nativeMap } from './NativeMap';
 import { nativeNetwork } from './network';
 import { nativeNotifications } from './notifications';
+import { nativePrinter } from './printer';
 import { nativeTokenStore } from './token-store';
 
 export const nativeAdapters: Adapters = {
@@ -18,6 +20,8 @@ export const nativeAdapters: Adapters = {
   files: nativeFiles,
   links: nativeLinks,
   notifications: nativeNotifications,
+  billing: nativeBilling,
+  printer: nativePrinter,
   openSettings: () => Linking.openSettings(),
   DateTimePicker: NativeDateTimePicker,
 };

@@ -5,7 +5,11 @@ import { BusIcon } from 'phosphor-react-native/src/icons/Bus';
 import { CalendarDotsIcon } from 'phosphor-react-native/src/icons/CalendarDots';
 import { ChalkboardTeacherIcon } from 'phosphor-react-native/src/icons/ChalkboardTeacher';
 import { GearSixIcon } from 'phosphor-react-native/src/icons/GearSix';
+import { GraduationCapIcon } from 'phosphor-react-native/src/icons/GraduationCap';
 import { IdentificationBadgeIcon } from 'phosphor-react-native/src/icons/IdentificationBadge';
+import { PaintBrushIcon } from 'phosphor-react-native/src/icons/PaintBrush';
+import { ShieldCheckIcon } from 'phosphor-react-native/src/icons/ShieldCheck';
+import { SparkleIcon } from 'phosphor-react-native/src/icons/Sparkle';
 import { StudentIcon } from 'phosphor-react-native/src/icons/Student';
 
 import { formatCount } from '../../formatting/counts';
@@ -70,6 +74,34 @@ export const CONSOLE_TILES: readonly ConsoleTile[] = [
     icon: BusIcon,
     hue: 'transport',
     formatSummary: ({ routeCount }) => formatCount(routeCount, 'route'),
+  },
+  {
+    screenName: 'Duties',
+    title: 'Duties',
+    description: 'Officers’ rota',
+    icon: ShieldCheckIcon,
+    hue: 'people',
+  },
+  {
+    screenName: 'ManagedCourses',
+    title: 'Courses',
+    description: 'Staff training',
+    icon: GraduationCapIcon,
+    hue: 'teaching',
+  },
+  {
+    screenName: 'Branding',
+    title: 'Branding',
+    description: 'Logo and splash',
+    icon: PaintBrushIcon,
+    hue: 'chat',
+  },
+  {
+    screenName: 'Subscription',
+    title: 'Subscription',
+    description: 'Free or Plus',
+    icon: SparkleIcon,
+    hue: 'warning',
   },
   {
     screenName: 'SchoolSettings',

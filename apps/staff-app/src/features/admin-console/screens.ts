@@ -2,12 +2,14 @@ import { SlidersHorizontalIcon } from 'phosphor-react-native/src/icons/SlidersHo
 
 import type { ScreenDefinition } from '../../navigation/screen-definition';
 import { AdminConsoleScreen } from './AdminConsoleScreen';
+import { BrandingScreen } from './BrandingScreen';
 import { SchoolSettingsScreen } from './SchoolSettingsScreen';
 
 declare global {
   interface ScreenParams {
     AdminConsole: undefined;
     SchoolSettings: undefined;
+    Branding: undefined;
   }
 }
 
@@ -25,5 +27,6 @@ export const adminConsoleScreens: ScreenDefinition[] = [
       section: 'School',
     },
   },
+  { name: 'Branding', component: BrandingScreen, roles: ['admin'] },
   { name: 'SchoolSettings', component: SchoolSettingsScreen, roles: ['admin'] },
 ];

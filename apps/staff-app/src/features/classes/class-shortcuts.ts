@@ -2,6 +2,7 @@ import type { ClassResponse } from '@chalkline/api-client';
 import type { Hue, Icon } from '@chalkline/ui';
 import { ArrowsLeftRightIcon } from 'phosphor-react-native/src/icons/ArrowsLeftRight';
 import { CalendarDotsIcon } from 'phosphor-react-native/src/icons/CalendarDots';
+import { ClipboardTextIcon } from 'phosphor-react-native/src/icons/ClipboardText';
 import { UserPlusIcon } from 'phosphor-react-native/src/icons/UserPlus';
 
 import type { ScreenName } from '../../navigation/screen-definition';
@@ -18,6 +19,13 @@ interface ClassShortcut {
 
 /** The tiles above a class's roster, in display order. */
 export const CLASS_SHORTCUTS: readonly ClassShortcut[] = [
+  {
+    screenName: 'AttendanceSheet',
+    title: 'Attendance',
+    icon: ClipboardTextIcon,
+    hue: 'people',
+    isVisible: ({ isArchived }) => !isArchived,
+  },
   {
     screenName: 'Timetable',
     title: 'Timetable',

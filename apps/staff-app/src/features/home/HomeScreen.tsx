@@ -1,32 +1,55 @@
 import { refetchActiveQueries, useAccount, useHasRole, useSchoolTime } from '@chalkline/api-client';
+import { IconButton } from '@chalkline/ui';
+import { useNavigation } from '@react-navigation/native';
+import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
 import type { ReactNode } from 'react';
 
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { formatLongDate } from '../../formatting/dates';
+import { AttendanceHomeCard } from '../attendance/AttendanceHomeCard';
+import { DutiesHomeCard } from '../duties/DutiesHomeCard';
 import { NoticeBell } from '../notices/NoticeBell';
 import { ApprovalsHomeCard, RemindersHomeCard } from '../reminders/ReminderHomeCards';
+import { SafetyAlertCards } from '../safety-alerts/SafetyAlertCards';
 import { TimetableHomeCard } from '../timetable/TimetableHomeCard';
 import { RouteHomeCard } from '../trips/RouteHomeCard';
 import { formatGreeting } from './greeting';
 import { HomeCards } from './HomeCards';
 
 export function HomeScreen(): ReactNode {
+  const navigation = useNavigation();
   const { user } = useAccount();
   const now = useSchoolTime();
   const isDriver = useHasRole('driver');
+  const canReadStudents = useHasRole('teacher', 'officer', 'admin');
+  const hasDuties = useHasRole('officer', 'admin');
   const isAdmin = useHasRole('admin');
 
   return (
     <Screen
       title={formatGreeting(now.time, user.displayName)}
       subtitle={formatLongDate(now.date)}
-      actions={<NoticeBell />}
+      actions={
+        <>
+          {canReadStudents && (
+            <IconButton
+              icon={MagnifyingGlassIcon}
+              accessibilityLabel="Find a student"
+              onPress={() => navigation.navigate('Students', { focusesSearch: true })}
+            />
+          )}
+          <NoticeBell />
+        </>
+      }
     >
       <ScrollContent onRefresh={refetchActiveQueries}>
         <HomeCards>
+          <SafetyAlertCards />
           <TimetableHomeCard />
           {isDriver && <RouteHomeCard />}
+          {canReadStudents && <AttendanceHomeCard />}
+          {hasDuties && <DutiesHomeCard />}
           {isAdmin && <ApprovalsHomeCard />}
           <RemindersHomeCard />
         </HomeCards>

@@ -1,7 +1,8 @@
 import type { StudentResponse } from '@chalkline/api-client';
 import type { ComponentType } from 'react';
 
-import { DetailsSection } from './DetailsSection';
+import { AttendanceRateTile, AttendanceSection } from '../attendance/StudentAttendance';
+import { TodaySection } from './TodaySection';
 
 type SectionComponent = ComponentType<{ student: StudentResponse }>;
 
@@ -19,5 +20,6 @@ interface ProfileSection {
 
 /** The sections of a student's profile, in display order. The first visible one opens first. */
 export const PROFILE_SECTIONS: readonly ProfileSection[] = [
-  { label: 'Details', Content: DetailsSection },
+  { label: 'Today', Content: TodaySection },
+  { label: 'Attendance', Content: AttendanceSection, Statistic: AttendanceRateTile },
 ];

@@ -8,5 +8,10 @@ declare global {
 }
 
 export const studentProfileScreens: ScreenDefinition[] = [
-  { name: 'Student', component: StudentProfileScreen, roles: ['teacher', 'officer', 'admin'] },
+  {
+    name: 'Student',
+    component: StudentProfileScreen,
+    roles: ['teacher', 'officer', 'admin'],
+    deepLink: 'student',
+  },
 ];

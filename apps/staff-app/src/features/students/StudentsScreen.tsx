@@ -13,6 +13,7 @@ import { Screen } from '../../components/Screen';
 import { StudentRow } from '../../components/StudentRow';
 import { useDebouncedSearch } from '../../components/use-debounced-search';
 import { joinDetails } from '../../formatting/details';
+import { useScreenParams } from '../../navigation/screen-definition';
 
 const STATUS_OPTIONS = [
   { value: 'enrolled', label: 'Enrolled' },
@@ -21,6 +22,7 @@ const STATUS_OPTIONS = [
 
 export function StudentsScreen(): ReactNode {
   const navigation = useNavigation();
+  const focusesSearch = useScreenParams<'Students'>()?.focusesSearch;
   const isAdmin = useHasRole('admin');
   const canReadAllStudents = useHasRole('officer', 'admin');
   const [status, setStatus] = useState('enrolled');
@@ -47,7 +49,7 @@ export function StudentsScreen(): ReactNode {
             {isAdmin && (
               <SegmentedControl options={STATUS_OPTIONS} value={status} onChange={setStatus} />
             )}
-            <SearchField label="Search by name or ID" {...fieldProps} />
+            <SearchField label="Search by name or ID" autoFocus={focusesSearch} {...fieldProps} />
           </>
         }
         renderRow={(student) => (

@@ -6,7 +6,7 @@ import { StudentsScreen } from './StudentsScreen';
 
 declare global {
   interface ScreenParams {
-    Students: undefined;
+    Students: { focusesSearch: boolean } | undefined;
     /** `id` edits a student. Without it, `classId` preselects the new student's class. */
     StudentEditor: { id?: string; classId?: string } | undefined;
   }

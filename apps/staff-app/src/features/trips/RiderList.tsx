@@ -19,6 +19,7 @@ interface ListItem {
 interface RiderListProps {
   sections: readonly TripSection[];
   tripStatus: TripStatus;
+  absentRiderIds: readonly string[] | undefined;
   actions: TripActions;
   header: ReactNode;
   footer: ReactNode;
@@ -28,6 +29,7 @@ interface RiderListProps {
 export function RiderList({
   sections,
   tripStatus,
+  absentRiderIds = [],
   actions,
   header,
   footer,
@@ -49,6 +51,7 @@ export function RiderList({
             status={status}
             tripStatus={tripStatus}
             mainKind={section.purpose === 'board' ? 'boarded' : 'dropped'}
+            isAbsentFromSchool={absentRiderIds.includes(status.rider.studentId)}
             isLast={status === section.statuses.at(-1)}
             actions={actions}
           />

@@ -19,6 +19,7 @@ interface RiderRowProps {
   status: RiderStatus;
   tripStatus: TripStatus;
   mainKind: TripEventKind;
+  isAbsentFromSchool: boolean;
   isLast: boolean;
   actions: TripActions;
 }
@@ -28,6 +29,7 @@ export const RiderRow = memo(function RiderRow({
   status,
   tripStatus,
   mainKind,
+  isAbsentFromSchool,
   isLast,
   actions,
 }: RiderRowProps): ReactNode {
@@ -51,6 +53,11 @@ export const RiderRow = memo(function RiderRow({
         <Row gap="sm">
           <Stack gap="none" isFlexible>
             <Text variant="rowTitle">{rider.fullName}</Text>
+            {isAbsentFromSchool && (
+              <Text variant="label" hue="warning">
+                Not in school today
+              </Text>
+            )}
             <Row gap="xs" style={isActive && styles.detailLine}>
               <Text variant="detail" style={styles.detail}>
                 {joinDetails(rider.className, rider.transportNote)}

@@ -1,5 +1,10 @@
 import { useSchoolTime, useSchoolTimeConverter } from '@chalkline/api-client';
-import { useDriverTrips, useRiderStatuses, type DriverTrip } from '@chalkline/api-client/trips';
+import {
+  useAbsentRiderIds,
+  useDriverTrips,
+  useRiderStatuses,
+  type DriverTrip,
+} from '@chalkline/api-client/trips';
 import { Button } from '@chalkline/ui';
 import { PlayIcon } from 'phosphor-react-native/src/icons/Play';
 import type { ReactNode } from 'react';
@@ -51,6 +56,7 @@ interface TripScreenProps {
 
 function TripScreen({ trip, trips, onSelectTrip }: TripScreenProps): ReactNode {
   const query = useRiderStatuses(trip);
+  const absentRiderIds = useAbsentRiderIds(trip);
   const actions = useTripActions(trip);
   const today = useSchoolTime().date;
   const statusText = formatTripStatus(trip, useSchoolTimeConverter());
@@ -88,6 +94,7 @@ function TripScreen({ trip, trips, onSelectTrip }: TripScreenProps): ReactNode {
               key={trip.status}
               sections={sections}
               tripStatus={trip.status}
+              absentRiderIds={absentRiderIds}
               actions={actions}
               header={
                 <>

@@ -11,6 +11,7 @@ import { useToast } from '@chalkline/ui';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { useMemo } from 'react';
 
+import { STORAGE_FAILURE_MESSAGE } from '../../components/use-write-action';
 import { joinDetails } from '../../formatting/details';
 import { DIRECTION_LABELS, EVENT_STYLES } from './trip-text';
 
@@ -31,7 +32,7 @@ export function useTripActions({ id: tripId, route, direction }: DriverTrip): Tr
     function reportOutcome(storedWrite: Promise<void>): void {
       void storedWrite.then(
         () => impactAsync(ImpactFeedbackStyle.Light),
-        () => showToast('Couldn’t save that on this phone. Free up some space and try again.'),
+        () => showToast(STORAGE_FAILURE_MESSAGE),
       );
     }
 

@@ -1,0 +1,2 @@
+export * from './duties.hooks';
+export * from './duties.writes';

@@ -1,0 +1,2 @@
+export * from './learning.hooks';
+export * from './learning.writes';

@@ -1,0 +1,2 @@
+export * from './safety-alerts.hooks';
+export * from './safety-alerts.writes';
