@@ -5,11 +5,14 @@ from collections.abc import Callable
 from chalkline.common.current_user import Plan
 from dev.server.seed.accounts import DEMO_SCHOOL, EMPTY_SCHOOL, seed_school, seed_users
 from dev.server.seed.attendance import seed_attendance
+from dev.server.seed.behaviour import seed_behaviour
 from dev.server.seed.branding import seed_branding
 from dev.server.seed.demo_school import DemoSchool
 from dev.server.seed.duties import seed_duties
 from dev.server.seed.guardians import seed_guardians
 from dev.server.seed.learning import seed_learning
+from dev.server.seed.lessons import seed_lessons
+from dev.server.seed.marks import seed_marks
 from dev.server.seed.people import seed_people
 from dev.server.seed.reminders import seed_reminders
 from dev.server.seed.timetable import seed_timetable
@@ -27,6 +30,9 @@ DEMO_SEED_STEPS: list[Callable[[DemoSchool], None]] = [
     seed_attendance,
     seed_duties,
     seed_learning,
+    seed_marks,
+    seed_behaviour,
+    seed_lessons,
 ]
 
 

@@ -1,9 +1,12 @@
 import { attendanceDomain } from './attendance/attendance.domain';
+import { behaviourDomain } from './behaviour/behaviour.domain';
 import { busRoutesDomain } from './bus-routes/bus-routes.domain';
 import { classesDomain } from './classes/classes.domain';
 import type { Domain } from './domain';
 import { dutiesDomain } from './duties/duties.domain';
 import { learningDomain } from './learning/learning.domain';
+import { lessonsDomain } from './lessons/lessons.domain';
+import { marksDomain } from './marks/marks.domain';
 import { noticesDomain } from './notices/notices.domain';
 import { remindersDomain } from './reminders/reminders.domain';
 import { safetyAlertsDomain } from './safety-alerts/safety-alerts.domain';
@@ -15,6 +18,9 @@ import { tripsDomain } from './trips/trips.domain';
 import { usersDomain } from './users/users.domain';
 
 export const DOMAINS: readonly Domain[] = [
+  lessonsDomain,
+  behaviourDomain,
+  marksDomain,
   learningDomain,
   safetyAlertsDomain,
   dutiesDomain,

@@ -2,11 +2,14 @@ import { accountScreens } from '../features/account/screens';
 import { adminConsoleScreens } from '../features/admin-console/screens';
 import { attachmentScreens } from '../features/attachments/screens';
 import { attendanceScreens } from '../features/attendance/screens';
+import { behaviourScreens } from '../features/behaviour/screens';
 import { busRouteScreens } from '../features/bus-routes/screens';
 import { classScreens } from '../features/classes/screens';
 import { dutyScreens } from '../features/duties/screens';
 import { homeScreens } from '../features/home/screens';
 import { learningScreens } from '../features/learning/screens';
+import { lessonScreens } from '../features/lessons/screens';
+import { markScreens } from '../features/marks/screens';
 import { moreScreens } from '../features/more/screens';
 import { noticeScreens } from '../features/notices/screens';
 import { reminderScreens } from '../features/reminders/screens';
@@ -41,6 +44,9 @@ export const SCREENS: readonly ScreenDefinition[] = [
   ...safetyAlertScreens,
   ...learningScreens,
   ...subscriptionScreens,
+  ...markScreens,
+  ...behaviourScreens,
+  ...lessonScreens,
   ...unsentChangeScreens,
   ...accountScreens,
   ...moreScreens,
