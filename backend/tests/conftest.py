@@ -12,7 +12,7 @@ from tests.support.clients import ApiClient, create_user_client
 from tests.support.database import session
 from tests.support.factories import create_school, create_user
 
-pytest_plugins = ["tests.trips.fixtures"]
+pytest_plugins = ["tests.chat.fixtures", "tests.trips.fixtures"]
 
 
 @pytest.fixture(scope="session")

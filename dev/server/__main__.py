@@ -16,6 +16,7 @@ from chalkline.infra.migrations import create_alembic_config
 from chalkline.modules.schools.access import find_school_by_code
 from dev.server.databases import create_temporary_database, prepare_database
 from dev.server.gunicorn_process import run_gunicorn
+from dev.server.parent.commands import run_parent_command
 from dev.server.seed.accounts import DEMO_SCHOOL, EMPTY_SCHOOL
 from dev.server.seed.schools import create_demo_school, create_empty_school
 from dev.server.settings import BACKEND_DIRECTORY, create_dev_settings, get_database_url
@@ -85,4 +86,5 @@ def _open_listener(host: str, port: int) -> socket.socket:
         raise SystemExit(f"Cannot listen on port {port}: {error}. Set API_PORT.") from None
 
 
+main.add_command(run_parent_command)
 main()

@@ -3,10 +3,12 @@
 from typing import Any
 
 from flask import Flask
-from pydantic import BaseModel, create_model
+from flask_socketio import SocketIO
+from pydantic import create_model
 
 from chalkline.commands import blueprint as commands_blueprint
 from chalkline.common.application import Application
+from chalkline.common.client_events import ClientEvent, EventFailure
 from chalkline.common.idempotency import PURGE_JOB
 from chalkline.infra.database import init_database
 from chalkline.infra.scheduler import start_scheduler
@@ -37,12 +39,26 @@ def create_app(
         app.register_api(routes.blueprint)
     app.register_blueprint(commands_blueprint)
 
-    socket_server = init_socket_server(app, settings.redis_url)
+    _register_socket_events(app, init_socket_server(app, settings.redis_url))
+    return app
+
+
+def _register_socket_events(app: Application, socket_server: SocketIO) -> None:
+    """Register the handlers, and the schemas that have one property per event name."""
+    client_events: dict[str, ClientEvent] = _merge_socket_declarations("CLIENT_EVENTS")
+    payloads: dict[str, Any] = {name: event.payload_schema for name, event in client_events.items()}
+    results: dict[str, Any] = {name: event.result_type for name, event in client_events.items()}
+    server_events = _merge_socket_declarations("SERVER_EVENTS")
+
     for event_name, handler in _merge_socket_declarations("HANDLERS").items():
         socket_server.on_event(event_name, handler)
-    app.register_schema(_create_events_schema("ServerEvents", "SERVER_EVENTS"), "serialization")
-    app.register_schema(_create_events_schema("ClientEvents", "CLIENT_EVENTS"), "validation")
-    return app
+    for event_name, event in client_events.items():
+        socket_server.on_event(event_name, event.dispatch_event)
+
+    app.register_schema(create_model("ServerEvents", **server_events), "serialization")
+    app.register_schema(create_model("ClientEvents", **payloads), "validation")
+    app.register_schema(create_model("ClientEventResults", **results), "serialization")
+    app.register_schema(EventFailure, "serialization")
 
 
 def _merge_socket_declarations(variable_name: str) -> dict[str, Any]:
@@ -52,11 +68,6 @@ def _merge_socket_declarations(variable_name: str) -> dict[str, Any]:
         for sockets in import_module_files("sockets")
         for event_name, declaration in getattr(sockets, variable_name, {}).items()
     }
-
-
-def _create_events_schema(schema_name: str, variable_name: str) -> type[BaseModel]:
-    """Return a schema with one property per event, whose type is the event's payload."""
-    return create_model(schema_name, **_merge_socket_declarations(variable_name))
 
 
 def start_jobs(app: Flask) -> None:

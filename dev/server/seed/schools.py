@@ -7,9 +7,11 @@ from dev.server.seed.accounts import DEMO_SCHOOL, EMPTY_SCHOOL, seed_school, see
 from dev.server.seed.attendance import seed_attendance
 from dev.server.seed.behaviour import seed_behaviour
 from dev.server.seed.branding import seed_branding
+from dev.server.seed.chat import seed_chat
 from dev.server.seed.demo_school import DemoSchool
 from dev.server.seed.duties import seed_duties
 from dev.server.seed.guardians import seed_guardians
+from dev.server.seed.integration import seed_integration_key
 from dev.server.seed.learning import seed_learning
 from dev.server.seed.lessons import seed_lessons
 from dev.server.seed.marks import seed_marks
@@ -33,6 +35,8 @@ DEMO_SEED_STEPS: list[Callable[[DemoSchool], None]] = [
     seed_marks,
     seed_behaviour,
     seed_lessons,
+    seed_chat,
+    seed_integration_key,
 ]
 
 

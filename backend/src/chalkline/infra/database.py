@@ -1,6 +1,6 @@
 """The engine, the declarative base and the session of the current app context."""
 
-from collections.abc import Callable, Mapping
+from collections.abc import Callable, Mapping, Sequence
 from datetime import datetime
 from enum import StrEnum
 from typing import Annotated, Any
@@ -78,12 +78,18 @@ def get_session() -> Session:
 
 
 def fetch_rows(
-    statement: Executable, parameters: Mapping[str, object] | None = None
+    statement: Executable,
+    parameters: Mapping[str, object] | Sequence[Mapping[str, object]] | None = None,
 ) -> list[dict[str, Any]]:
     """Return the rows of `statement` as dicts, which pydantic validates far faster than `Row`."""
     result = get_session().execute(statement, parameters)
     column_names = list(result.keys())
     return [dict(zip(column_names, row, strict=True)) for row in result.all()]
+
+
+def run_before_commit(callback: Callable[[], object]) -> None:
+    """Defer `callback` until every other statement of the transaction has run."""
+    get_session().info.setdefault("pre_commit_callbacks", []).append(callback)
 
 
 def run_after_commit(callback: Callable[[], object]) -> None:
@@ -93,6 +99,9 @@ def run_after_commit(callback: Callable[[], object]) -> None:
 
 def commit_transaction() -> None:
     session = get_session()
+    session.flush()
+    for callback in session.info.pop("pre_commit_callbacks", []):
+        callback()
     session.commit()
     for callback in session.info.pop("commit_callbacks", []):
         callback()

@@ -5,6 +5,7 @@ from chalkline.common.clock import convert_to_school_time, get_school_date
 from chalkline.common.current_user import Role, get_current_user
 from chalkline.modules.attendance import access, service, sheets, student_history
 from chalkline.modules.attendance.access import OFFICE_ROLES, READER_ROLES
+from chalkline.modules.attendance.feed_events import create_absence_events
 from chalkline.modules.attendance.schemas import (
     AttendanceOverviewResponse,
     AttendanceRosterResponse,
@@ -19,6 +20,7 @@ from chalkline.modules.attendance.schemas import (
     SubmitAttendanceRequest,
 )
 from chalkline.modules.auth.access import require_roles
+from chalkline.modules.feed.service import append_feed_events
 from chalkline.modules.learning.awards import issue_earned_awards
 from chalkline.modules.notices.models import NoticeCategory
 from chalkline.modules.notices.service import DeepLink, send_notice
@@ -118,4 +120,6 @@ def get_rider_absences(path: TripPath) -> RiderAbsencesResponse:
 
 def _publish_changes(sheet_date: date, changes: list[service.StatusChange]) -> None:
     student_ids = [change.student_id for change in changes if change.sheet.class_id]
-    update_attendance_alerts(get_current_user().school_id, sheet_date, student_ids)
+    school_id = get_current_user().school_id
+    update_attendance_alerts(school_id, sheet_date, student_ids)
+    append_feed_events(school_id, create_absence_events(changes))

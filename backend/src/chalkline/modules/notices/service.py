@@ -61,8 +61,8 @@ def send_notice(
     now = get_current_time()
     content = {
         "category": category,
-        "title": _truncate_text(title, MAX_TITLE_LENGTH),
-        "body": _truncate_text(body, MAX_BODY_LENGTH),
+        "title": truncate_text(title, MAX_TITLE_LENGTH),
+        "body": truncate_text(body, MAX_BODY_LENGTH),
         "deep_link": str(deep_link),
         "url": url,
         "collapse_key": collapse_key,
@@ -84,12 +84,14 @@ def send_notice(
     if not rows:
         return
 
-    statement = insert(Notice).values(rows)
+    # As parameters, `rows` reuse one compiled statement. With `values` each call would compile.
+    statement = insert(Notice).execution_options(render_nulls=True)
     upsert = statement.on_conflict_do_update(
         index_elements=[Notice.user_id, Notice.collapse_key],
         set_={name: statement.excluded[name] for name in [*content, "push_at"]},
     )
-    for row in fetch_rows(upsert.returning(*RESPONSE_COLUMNS, Notice.user_id, Notice.push_at)):
+    returned_columns = [*RESPONSE_COLUMNS, Notice.user_id, Notice.push_at]
+    for row in fetch_rows(upsert.returning(*returned_columns), rows):
         event = NoticeEvent(
             notice=NoticeResponse.model_validate(row), is_silent=row["push_at"] is None
         )
@@ -136,5 +138,5 @@ def mark_notices_read(user_id: UUID, condition: ColumnElement[bool]) -> None:
     )
 
 
-def _truncate_text(text: str, max_length: int) -> str:
+def truncate_text(text: str, max_length: int) -> str:
     return text if len(text) <= max_length else f"{text[: max_length - 1]}…"
