@@ -30,7 +30,7 @@ export const browserFiles: FilesAdapter = {
   },
 };
 
-async function fetchBlob(uri: string): Promise<Blob> {
+export async function fetchBlob(uri: string): Promise<Blob> {
   const response = await fetch(uri);
   if (!response.ok) {
     throw new Error(`The file request returned status ${response.status}.`);

@@ -4,13 +4,14 @@ import { createFakeAdapters, DemoAccountPicker } from '@chalkline/dev-fakes';
 import { AppRoot } from '@chalkline/staff-app/AppRoot';
 import { registerRootComponent } from 'expo';
 
+import { browserAudio } from './browser-audio';
 import { browserFiles } from './browser-files';
 
 // The browser tests pass the port of their own server, whose schools have no fixed codes.
 const testApiPort = new URLSearchParams(window.location.search).get('apiPort');
 const apiUrl = `http://${window.location.hostname}:${testApiPort ?? process.env.EXPO_PUBLIC_API_PORT}`;
 
-const adapters = { ...createFakeAdapters(), files: browserFiles };
+const adapters = { ...createFakeAdapters(), audio: browserAudio, files: browserFiles };
 adapters.links.openBrowser = async (url) => void window.open(url, '_blank', 'noopener');
 // The console and the browser tests drive the fakes, for example to tap a notification.
 Object.assign(window, { adapters });

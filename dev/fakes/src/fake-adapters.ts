@@ -1,5 +1,6 @@
 import type { Adapters } from '@chalkline/staff-app/adapters';
 
+import { FakeAudio } from './fake-audio';
 import { FakeBilling } from './fake-billing';
 import { FakeFiles } from './fake-files';
 import { FakeLinks } from './fake-links';
@@ -14,6 +15,7 @@ import { FakeMap } from './FakeMap';
 export interface FakeAdapters extends Adapters {
   network: FakeNetwork;
   location: FakeLocation;
+  audio: FakeAudio;
   files: FakeFiles;
   links: FakeLinks;
   notifications: FakeNotifications;
@@ -26,6 +28,7 @@ export function createFakeAdapters(): FakeAdapters {
     network: new FakeNetwork(),
     map: { isAvailable: true, MapView: FakeMap },
     location: new FakeLocation(),
+    audio: new FakeAudio(),
     files: new FakeFiles(),
     links: new FakeLinks(),
     notifications: new FakeNotifications(),

@@ -10,6 +10,8 @@ export interface Domain {
   persistedOperations?: readonly OperationId[];
   /** Fetches what those screens need. Runs at sign-in, on foregrounding and on reconnection. */
   prefetchQueries?(account: Account): Promise<void>;
+  /** Loads local state before the first screen. Returns the function that runs at sign-out. */
+  startSession?(userId: string): Promise<() => void>;
   /** Adds the listeners that keep the cache current. Runs once per user session. */
   subscribeToEvents?(socket: ApiSocket): void;
 }

@@ -1,9 +1,11 @@
 import { attendanceDomain } from './attendance/attendance.domain';
 import { behaviourDomain } from './behaviour/behaviour.domain';
 import { busRoutesDomain } from './bus-routes/bus-routes.domain';
+import { chatDomain } from './chat/chat.domain';
 import { classesDomain } from './classes/classes.domain';
 import type { Domain } from './domain';
 import { dutiesDomain } from './duties/duties.domain';
+import { integrationDomain } from './integration/integration.domain';
 import { learningDomain } from './learning/learning.domain';
 import { lessonsDomain } from './lessons/lessons.domain';
 import { marksDomain } from './marks/marks.domain';
@@ -26,7 +28,9 @@ export const DOMAINS: readonly Domain[] = [
   dutiesDomain,
   attendanceDomain,
   busRoutesDomain,
+  chatDomain,
   classesDomain,
+  integrationDomain,
   noticesDomain,
   remindersDomain,
   schoolsDomain,

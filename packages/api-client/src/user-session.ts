@@ -19,9 +19,9 @@ const PERSISTED_OPERATIONS = DOMAINS.flatMap(({ persistedOperations = [] }) => p
 /** Owns one signed-in user's cache, write queue and socket. */
 export class UserSession {
   readonly userId: string;
+  readonly socketClient = new SocketClient();
   private readonly queue: WriteQueue;
-  private readonly socketClient = new SocketClient();
-  private stopPersisting: (() => void) | undefined;
+  private readonly stopCallbacks: (() => void)[] = [];
 
   constructor(userId: string) {
     this.userId = userId;
@@ -47,7 +47,12 @@ export class UserSession {
   /** Resolves once the stored cache and queue are loaded. Needs no network. */
   async start(): Promise<void> {
     await restoreQueries(this.userId, PERSISTED_OPERATIONS);
-    this.stopPersisting = persistQueries(this.userId, PERSISTED_OPERATIONS);
+    this.stopCallbacks.push(persistQueries(this.userId, PERSISTED_OPERATIONS));
+    for (const domain of DOMAINS) {
+      if (domain.startSession) {
+        this.stopCallbacks.push(await domain.startSession(this.userId));
+      }
+    }
     await this.queue.start();
     useWriteQueueStore.setState({ queue: this.queue });
   }
@@ -56,7 +61,7 @@ export class UserSession {
     this.socketClient.disconnect();
     this.queue.stop();
     cancelAllUploads();
-    this.stopPersisting?.();
+    this.stopCallbacks.forEach((callback) => callback());
     queryClient.clear();
     useWriteQueueStore.setState(useWriteQueueStore.getInitialState());
     useConnectivityStore.setState({ isSocketDown: false });

@@ -24,7 +24,26 @@ class MockSocket extends EventEmitter {
 
   connect() {
     this.connected = true;
-    this.emit('connect');
+    this.receiveEvent('connect');
+  }
+
+  /** Delivers an event from the server to the app. */
+  receiveEvent(name: string, payload?: unknown) {
+    super.emit(name, payload);
+  }
+
+  emit(name: string, payload: unknown) {
+    mockServer.events.push({ name, payload });
+    return true;
+  }
+
+  timeout() {
+    return this;
+  }
+
+  async emitWithAck(name: string, payload: unknown) {
+    this.emit(name, payload);
+    return mockServer.acknowledgeEvent(name, payload);
   }
 
   disconnect() {
@@ -35,13 +54,17 @@ class MockSocket extends EventEmitter {
 /** Answers the API client's requests in memory. A route without a handler is a network error. */
 class MockServer {
   requests: MockRequest[] = [];
-  /** `socket.emit` delivers an event to the app. */
+  /** The socket events that the app has emitted. */
+  events: { name: string; payload: unknown }[] = [];
   socket = new MockSocket();
   private handlers = new Map<string, Handler>();
+  private eventHandlers = new Map<string, (payload: unknown) => unknown>();
 
   reset() {
     this.requests = [];
+    this.events = [];
     this.handlers.clear();
+    this.eventHandlers.clear();
   }
 
   createSocket() {
@@ -63,6 +86,23 @@ class MockServer {
 
   listRequests(route: string) {
     return this.requests.filter((request) => listRouteKeys(request).includes(route));
+  }
+
+  /** `handler` returns the acknowledgement. An event without a handler is never acknowledged. */
+  handleEvent(name: string, handler: (payload: unknown) => unknown) {
+    this.eventHandlers.set(name, handler);
+  }
+
+  listEvents(name: string) {
+    return this.events.filter((event) => event.name === name).map(({ payload }) => payload);
+  }
+
+  acknowledgeEvent(name: string, payload: unknown) {
+    const handler = this.eventHandlers.get(name);
+    if (!handler) {
+      throw new Error(`No handler for event ${name}`);
+    }
+    return handler(payload);
   }
 
   async dispatchRequest(config: InternalAxiosRequestConfig) {

@@ -1,6 +1,7 @@
 import type { TokenStore } from '@chalkline/api-client';
 import { createContext, use, type ComponentType } from 'react';
 
+import type { AudioAdapter } from './audio';
 import type { Billing } from './billing';
 import type { DateTimePickerProps } from './date-time-picker';
 import type { FilesAdapter } from './files';
@@ -11,6 +12,7 @@ import type { NetworkAdapter } from './network';
 import type { NotificationsAdapter } from './notifications';
 import type { PrinterAdapter } from './printer';
 
+export type * from './audio';
 export type * from './billing';
 export type * from './date-time-picker';
 export type * from './files';
@@ -27,6 +29,7 @@ export interface Adapters {
   network: NetworkAdapter;
   map: MapAdapter;
   location: LocationAdapter;
+  audio: AudioAdapter;
   files: FilesAdapter;
   links: LinksAdapter;
   notifications: NotificationsAdapter;

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { CaretLeftIcon } from 'phosphor-react-native/src/icons/CaretLeft';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ConnectionBanner } from './ConnectionBanner';
@@ -15,10 +15,19 @@ export interface ScreenProps extends PropsWithChildren {
   actions?: ReactNode;
   /** The main action. It stays at the bottom, above the keyboard. */
   footer?: ReactNode;
+  /** Shrinks the content to end above the keyboard, where by default the footer overlaps it. */
+  resizesForKeyboard?: boolean;
 }
 
 /** The frame of every signed-in screen: safe areas, header, connection banner and footer. */
-export function Screen({ title, subtitle, actions, footer, children }: ScreenProps): ReactNode {
+export function Screen({
+  title,
+  subtitle,
+  actions,
+  footer,
+  resizesForKeyboard = false,
+  children,
+}: ScreenProps): ReactNode {
   const { palette } = useTheme();
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
@@ -26,7 +35,7 @@ export function Screen({ title, subtitle, actions, footer, children }: ScreenPro
   // The tab bar already covers the bottom inset.
   const bottomInset = isTab ? 0 : insets.bottom;
 
-  return (
+  const frame = (
     <View
       style={[
         styles.screen,
@@ -56,6 +65,7 @@ export function Screen({ title, subtitle, actions, footer, children }: ScreenPro
       <View style={styles.screen}>{children}</View>
       {footer && (
         <KeyboardStickyView
+          enabled={!resizesForKeyboard}
           offset={{ opened: bottomInset }}
           style={[
             styles.footer,
@@ -67,6 +77,18 @@ export function Screen({ title, subtitle, actions, footer, children }: ScreenPro
         </KeyboardStickyView>
       )}
     </View>
+  );
+
+  return resizesForKeyboard ? (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-bottomInset}
+      style={styles.screen}
+    >
+      {frame}
+    </KeyboardAvoidingView>
+  ) : (
+    frame
   );
 }
 

@@ -3,6 +3,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { CountBadge } from '../components/CountBadge';
 import { usePermittedScreens } from './permitted-screens';
 import type { ScreenEntry } from './screen-definition';
 
@@ -37,12 +38,20 @@ interface TabProps {
 }
 
 function Tab({ entry, isSelected, onPress }: TabProps): ReactNode {
-  const { title, tabLabel = title, icon: IconComponent } = entry;
+  const { title, tabLabel = title, icon: IconComponent, useUnreadCount = () => 0 } = entry;
+  const unreadCount = useUnreadCount();
   const { color, tint } = useTheme().hues[isSelected ? 'primary' : 'neutral'];
   return (
-    <Touchable role="tab" aria-selected={isSelected} onPress={onPress} style={styles.tab}>
+    <Touchable
+      role="tab"
+      aria-label={unreadCount > 0 ? `${tabLabel}, ${unreadCount} unread` : tabLabel}
+      aria-selected={isSelected}
+      onPress={onPress}
+      style={styles.tab}
+    >
       <View collapsable={false} style={[styles.indicator, isSelected && { backgroundColor: tint }]}>
         <IconComponent size={24} color={color} weight="duotone" />
+        <CountBadge count={unreadCount} hue="chat" isOverlay />
       </View>
       <Text variant="label" color={color} numberOfLines={1} maxFontSizeMultiplier={1.2}>
         {tabLabel}

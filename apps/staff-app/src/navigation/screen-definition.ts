@@ -35,6 +35,8 @@ export interface ScreenEntry {
   icon: Icon;
   hue: Hue;
   section: 'School' | 'You';
+  /** A hook that returns the number in the tab's badge. */
+  useUnreadCount?(): number;
 }
 
 /** Returns the params of the screen that is being rendered, which must be `Name`. */

@@ -4,6 +4,7 @@ import { attachmentScreens } from '../features/attachments/screens';
 import { attendanceScreens } from '../features/attendance/screens';
 import { behaviourScreens } from '../features/behaviour/screens';
 import { busRouteScreens } from '../features/bus-routes/screens';
+import { chatScreens } from '../features/chat/screens';
 import { classScreens } from '../features/classes/screens';
 import { dutyScreens } from '../features/duties/screens';
 import { homeScreens } from '../features/home/screens';
@@ -37,6 +38,7 @@ export const SCREENS: readonly ScreenDefinition[] = [
   ...userScreens,
   ...busRouteScreens,
   ...attachmentScreens,
+  ...chatScreens,
   ...reminderScreens,
   ...noticeScreens,
   ...attendanceScreens,

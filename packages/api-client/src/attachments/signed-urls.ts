@@ -19,7 +19,7 @@ export async function refreshAttachment(
   return copies.find(({ url }) => !isUrlExpired(url)) ?? attachment;
 }
 
-function isUrlExpired(url: string): boolean {
+export function isUrlExpired(url: string): boolean {
   const expirySeconds = Number(/[?&]expires=(\d+)/.exec(url)?.[1]);
   return expirySeconds - Date.parse(getCurrentTimestamp()) / 1000 < EXPIRY_MARGIN_SECONDS;
 }

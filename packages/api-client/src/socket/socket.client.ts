@@ -3,7 +3,8 @@ import { io, type Socket } from 'socket.io-client';
 import { getAccessToken, replaceAccessToken } from '../auth/tokens';
 import { getRetryDelayMs } from '../backoff';
 import { getApiConfig } from '../config';
-import type { ClientEvents, ServerEvents } from '../generated';
+import type { ClientEventResults, ClientEvents, EventFailure, ServerEvents } from '../generated';
+import { SocketEventError } from '../http/errors';
 import { REQUEST_TIMEOUT_MS } from '../http/public-client';
 import { useConnectivityStore } from './connectivity.store';
 
@@ -52,6 +53,25 @@ export class SocketClient {
     this.isConnecting = false;
     clearTimeout(this.retryTimer);
     this.socket.disconnect();
+  }
+
+  /**
+   * Emits an event and resolves to its result. Rejects with `SocketEventError` if the server refuses
+   * it, and with a plain error after a timeout or a disconnection.
+   */
+  async sendEvent<Name extends keyof ClientEvents>(
+    name: Name,
+    payload: ClientEvents[Name],
+  ): Promise<ClientEventResults[Name]> {
+    // socket.io's own types cannot relate a generic event name to its payload.
+    const socket: Socket = this.socket;
+    const acknowledgement: { result: ClientEventResults[Name] } | EventFailure = await socket
+      .timeout(REQUEST_TIMEOUT_MS)
+      .emitWithAck<string>(name, payload);
+    if ('error' in acknowledgement) {
+      throw new SocketEventError(name, acknowledgement);
+    }
+    return acknowledgement.result;
   }
 
   private async openSocket(): Promise<void> {

@@ -1,3 +1,4 @@
+import type { LocalFile } from '@chalkline/api-client';
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
@@ -53,6 +54,10 @@ export const nativeFiles: FilesAdapter = {
 
   shareFile: ({ uri, name, mime }) => shareAsync(uri, { mimeType: mime, dialogTitle: name }),
 };
+
+export async function describeRecording(uri: string): Promise<LocalFile> {
+  return { uri, name: 'Voice message.m4a', mime: 'audio/mp4', sizeBytes: new File(uri).size };
+}
 
 function getWriteDirectory(writeId: string): Directory {
   return new Directory(Paths.document, 'queue', writeId);

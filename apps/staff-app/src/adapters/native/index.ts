@@ -1,8 +1,9 @@
 import { Linking } from 'react-native';
 
 import type { Adapters } from '..';
+import { createAudioAdapter } from './audio';
 import { nativeBilling } from './billing';
-import { nativeFiles } from './files';
+import { describeRecording, nativeFiles } from './files';
 import { nativeLinks } from './links';
 import { nativeLocation } from './location';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
@@ -17,6 +18,7 @@ export const nativeAdapters: Adapters = {
   network: nativeNetwork,
   map: nativeMap,
   location: nativeLocation,
+  audio: createAudioAdapter(describeRecording),
   files: nativeFiles,
   links: nativeLinks,
   notifications: nativeNotifications,

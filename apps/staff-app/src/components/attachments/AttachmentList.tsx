@@ -11,8 +11,17 @@ import { FileIcon } from './FileIcon';
 import { ImageViewer } from './ImageViewer';
 import { useAttachmentActions } from './use-attachment-actions';
 
+interface AttachmentListProps {
+  attachments: readonly Attachment[];
+  /** Turn it off where the width is needed for the files' names. */
+  hasShareButtons?: boolean;
+}
+
 /** A record's attachments: a grid of images that open the viewer, then a row for each file. */
-export function AttachmentList({ attachments }: { attachments: readonly Attachment[] }): ReactNode {
+export function AttachmentList({
+  attachments,
+  hasShareButtons = true,
+}: AttachmentListProps): ReactNode {
   const [viewedId, setViewedId] = useState<string | null>(null);
   const images = attachments.filter(isImageAttachment);
   const documents = attachments.filter((attachment) => !isImageAttachment(attachment));
@@ -44,14 +53,20 @@ export function AttachmentList({ attachments }: { attachments: readonly Attachme
         </View>
       )}
       {documents.map((document) => (
-        <FileRow key={document.id} attachment={document} />
+        <FileRow key={document.id} attachment={document} hasShareButton={hasShareButtons} />
       ))}
       {viewedId && <ImageViewer images={images} imageId={viewedId} onChange={setViewedId} />}
     </Stack>
   );
 }
 
-function FileRow({ attachment }: { attachment: Attachment }): ReactNode {
+function FileRow({
+  attachment,
+  hasShareButton,
+}: {
+  attachment: Attachment;
+  hasShareButton: boolean;
+}): ReactNode {
   const { name, mime, sizeBytes, description } = attachment;
   const { color } = useTheme().hues.primary;
   const { openFile, shareFile, isBusy, errorMessage } = useAttachmentActions(attachment);
@@ -74,12 +89,14 @@ function FileRow({ attachment }: { attachment: Attachment }): ReactNode {
         </Stack>
         {isBusy && <ActivityIndicator color={color} />}
       </Touchable>
-      <IconButton
-        icon={ExportIcon}
-        accessibilityLabel={`Share ${name}`}
-        isDisabled={isBusy}
-        onPress={shareFile}
-      />
+      {hasShareButton && (
+        <IconButton
+          icon={ExportIcon}
+          accessibilityLabel={`Share ${name}`}
+          isDisabled={isBusy}
+          onPress={shareFile}
+        />
+      )}
     </Row>
   );
 }

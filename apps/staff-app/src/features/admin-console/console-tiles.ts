@@ -7,6 +7,7 @@ import { ChalkboardTeacherIcon } from 'phosphor-react-native/src/icons/Chalkboar
 import { GearSixIcon } from 'phosphor-react-native/src/icons/GearSix';
 import { GraduationCapIcon } from 'phosphor-react-native/src/icons/GraduationCap';
 import { IdentificationBadgeIcon } from 'phosphor-react-native/src/icons/IdentificationBadge';
+import { KeyIcon } from 'phosphor-react-native/src/icons/Key';
 import { PaintBrushIcon } from 'phosphor-react-native/src/icons/PaintBrush';
 import { ShieldCheckIcon } from 'phosphor-react-native/src/icons/ShieldCheck';
 import { SparkleIcon } from 'phosphor-react-native/src/icons/Sparkle';
@@ -94,6 +95,13 @@ export const CONSOLE_TILES: readonly ConsoleTile[] = [
     title: 'Branding',
     description: 'Logo and splash',
     icon: PaintBrushIcon,
+    hue: 'chat',
+  },
+  {
+    screenName: 'ParentApp',
+    title: 'Parent app',
+    description: 'Connection key',
+    icon: KeyIcon,
     hue: 'chat',
   },
   {

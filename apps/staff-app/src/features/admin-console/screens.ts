@@ -3,6 +3,7 @@ import { SlidersHorizontalIcon } from 'phosphor-react-native/src/icons/SlidersHo
 import type { ScreenDefinition } from '../../navigation/screen-definition';
 import { AdminConsoleScreen } from './AdminConsoleScreen';
 import { BrandingScreen } from './BrandingScreen';
+import { ParentAppScreen } from './ParentAppScreen';
 import { SchoolSettingsScreen } from './SchoolSettingsScreen';
 
 declare global {
@@ -10,6 +11,7 @@ declare global {
     AdminConsole: undefined;
     SchoolSettings: undefined;
     Branding: undefined;
+    ParentApp: undefined;
   }
 }
 
@@ -28,5 +30,6 @@ export const adminConsoleScreens: ScreenDefinition[] = [
     },
   },
   { name: 'Branding', component: BrandingScreen, roles: ['admin'] },
+  { name: 'ParentApp', component: ParentAppScreen, roles: ['admin'] },
   { name: 'SchoolSettings', component: SchoolSettingsScreen, roles: ['admin'] },
 ];

@@ -8,6 +8,7 @@ import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { formatLongDate } from '../../formatting/dates';
 import { AttendanceHomeCard } from '../attendance/AttendanceHomeCard';
+import { ChatHomeCard } from '../chat/ChatHomeCard';
 import { DutiesHomeCard } from '../duties/DutiesHomeCard';
 import { NoticeBell } from '../notices/NoticeBell';
 import { ApprovalsHomeCard, RemindersHomeCard } from '../reminders/ReminderHomeCards';
@@ -52,6 +53,7 @@ export function HomeScreen(): ReactNode {
           {hasDuties && <DutiesHomeCard />}
           {isAdmin && <ApprovalsHomeCard />}
           <RemindersHomeCard />
+          <ChatHomeCard />
         </HomeCards>
       </ScrollContent>
     </Screen>

@@ -35,7 +35,7 @@ describe('notices', () => {
       await screen.findByRole('button', { name: 'Notifications, 1 unread' });
       mockServer.respond('GET /notices/unread-count', { count: 2 });
 
-      act(() => void mockServer.socket.emit('notice:new', { notice: NOTICE, isSilent }));
+      act(() => void mockServer.socket.receiveEvent('notice:new', { notice: NOTICE, isSilent }));
 
       await screen.findByRole('button', { name: 'Notifications, 2 unread' });
       expect(notifications.shownNotifications).toHaveLength(shownCount);

@@ -103,7 +103,7 @@ test('deleting a reminder returns to the list', async () => {
   mockServer.handle('DELETE /reminders/reminder-1', () => {
     respondWithItems('GET /reminders');
     mockServer.reject('GET /reminders/reminder-1', 404);
-    mockServer.socket.emit('reminder:changed', { reminderId: REMINDER.id });
+    mockServer.socket.receiveEvent('reminder:changed', { reminderId: REMINDER.id });
     return [204, ''];
   });
   await renderSignedInApp(['teacher']);
@@ -161,7 +161,7 @@ test('a rejection that arrives on the socket cancels the scheduled notification'
   await waitFor(() => expect(notifications.scheduledNotifications).toHaveLength(1));
   respondWithItems('GET /reminders', { ...REMINDER, approval: 'rejected', notifyAt: null });
 
-  act(() => void mockServer.socket.emit('reminder:changed', { reminderId: REMINDER.id }));
+  act(() => void mockServer.socket.receiveEvent('reminder:changed', { reminderId: REMINDER.id }));
 
   await waitFor(() => expect(notifications.scheduledNotifications).toEqual([]));
 });

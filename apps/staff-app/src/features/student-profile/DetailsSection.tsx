@@ -1,8 +1,9 @@
 import { useHasRole, type StudentResponse } from '@chalkline/api-client';
-import { Avatar, IconBlob, ListGroup, ListRow, SectionLabel } from '@chalkline/ui';
+import { Avatar, IconBlob, IconButton, ListGroup, ListRow, SectionLabel } from '@chalkline/ui';
 import { useNavigation } from '@react-navigation/native';
 import { BusIcon } from 'phosphor-react-native/src/icons/Bus';
 import { ChalkboardTeacherIcon } from 'phosphor-react-native/src/icons/ChalkboardTeacher';
+import { ChatCircleIcon } from 'phosphor-react-native/src/icons/ChatCircle';
 import { IdentificationCardIcon } from 'phosphor-react-native/src/icons/IdentificationCard';
 import { NoteIcon } from 'phosphor-react-native/src/icons/Note';
 import { UsersIcon } from 'phosphor-react-native/src/icons/Users';
@@ -59,6 +60,15 @@ function GuardianList({ student }: { student: StudentResponse }): ReactNode {
           title={name}
           detail={email ?? undefined}
           leading={<Avatar name={name} />}
+          trailing={
+            student.isActive && (
+              <IconButton
+                icon={ChatCircleIcon}
+                accessibilityLabel={`Message guardian ${name}`}
+                onPress={() => navigation.navigate('GuardianChat', { id })}
+              />
+            )
+          }
         />
       ))}
       {student.guardians.length === 0 && (

@@ -1,0 +1,3 @@
+export * from './integration.api';
+export * from './integration.hooks';
+export * from './integration.writes';
