@@ -9,7 +9,9 @@ from uuid import UUID
 from sqlalchemy import (
     ColumnElement,
     CompoundSelect,
+    Select,
     SQLColumnExpression,
+    and_,
     false,
     or_,
     select,
@@ -19,6 +21,7 @@ from sqlalchemy import (
 
 from chalkline.common.current_user import CurrentUser, Role
 from chalkline.common.errors import FieldError, ForbiddenError, NotFoundError, ValidationError
+from chalkline.common.pagination import Page, PageQuery, fetch_page
 from chalkline.infra.database import get_session
 from chalkline.modules.classes.models import SchoolClass
 from chalkline.modules.subjects.models import normalize_subject_name
@@ -55,12 +58,29 @@ def build_readable_condition(
     return true() if user.has_role(Role.OFFICER) else build_teaching_condition(user, class_id)
 
 
+def build_own_class_condition(user: CurrentUser) -> ColumnElement[bool]:
+    """Return the condition that a class is current and that `user` personally teaches it."""
+    return and_(SchoolClass.id.in_(select_teacher_class_ids(user.id)), ~SchoolClass.is_archived)
+
+
+def fetch_own_class_ids(user: CurrentUser, query: PageQuery) -> Page:
+    statement = select(SchoolClass.id).where(build_own_class_condition(user))
+    return fetch_page(statement, query, [SchoolClass.name, SchoolClass.id])
+
+
 def get_readable_class(user: CurrentUser, class_id: UUID) -> SchoolClass:
     return _get_class(class_id, build_readable_condition(user, SchoolClass.id))
 
 
 def get_teaching_class(user: CurrentUser, class_id: UUID) -> SchoolClass:
     return _get_class(class_id, build_teaching_condition(user, SchoolClass.id))
+
+
+def get_writable_class(user: CurrentUser, class_id: UUID, subject: str) -> SchoolClass:
+    """Return a class in which `user` may write records of `subject`, or else raise."""
+    school_class = get_teaching_class(user, class_id)
+    assert_subject_writable(user, school_class, subject)
+    return school_class
 
 
 def get_assignable_class(class_id: UUID) -> SchoolClass:
@@ -76,17 +96,26 @@ def can_write_all_subjects(user: CurrentUser, homeroom_teacher_id: UUID) -> bool
     return is_homeroom_teacher or user.has_role(Role.ADMIN)
 
 
-def assert_subject_writable(user: CurrentUser, school_class: SchoolClass, subject: str) -> None:
-    """Raise unless `user` may write records of `subject`, in any case, in `school_class`."""
+def assert_class_current(school_class: SchoolClass) -> None:
     if school_class.is_archived:
         raise ValidationError(f"{school_class.name} is archived.", code="class_archived")
+
+
+def build_writable_subject_condition(
+    user: CurrentUser, school_class: SchoolClass, subject: SQLColumnExpression[str]
+) -> ColumnElement[bool]:
+    """Return the condition that `user`, who has teaching access, may write column `subject`."""
+    if can_write_all_subjects(user, school_class.homeroom_teacher_id):
+        return true()
+    return subject.in_(_select_taught_subjects(user, school_class))
+
+
+def assert_subject_writable(user: CurrentUser, school_class: SchoolClass, subject: str) -> None:
+    """Raise unless `user` may write records of `subject`, in any case, in `school_class`."""
+    assert_class_current(school_class)
     if can_write_all_subjects(user, school_class.homeroom_teacher_id):
         return
-    taught_subjects = get_session().scalars(
-        select(TimetableSlot.subject).where(
-            TimetableSlot.class_id == school_class.id, TimetableSlot.teacher_id == user.id
-        )
-    )
+    taught_subjects = get_session().scalars(_select_taught_subjects(user, school_class))
     is_taught = normalize_subject_name(subject) in map(normalize_subject_name, taught_subjects)
     if not (is_taught and user.has_role(Role.TEACHER)):
         message = f"You don’t teach {subject} to {school_class.name}."
@@ -103,6 +132,12 @@ def list_class_teacher_ids(school_class: SchoolClass) -> list[UUID]:
         build_active_role_condition(*TEACHING_ROLES),
     )
     return list(get_session().scalars(statement))
+
+
+def _select_taught_subjects(user: CurrentUser, school_class: SchoolClass) -> Select[str]:
+    return select(TimetableSlot.subject).where(
+        TimetableSlot.class_id == school_class.id, TimetableSlot.teacher_id == user.id
+    )
 
 
 def _get_class(class_id: UUID, condition: ColumnElement[bool]) -> SchoolClass:

@@ -5,14 +5,19 @@ from typing import Any
 from sqlalchemy import Select, func, select
 
 from chalkline.common.current_user import CurrentUser, Role
-from chalkline.common.pagination import fetch_page
+from chalkline.common.pagination import PageQuery, fetch_page
 from chalkline.infra.database import fetch_rows
-from chalkline.modules.classes.access import build_readable_condition, can_write_all_subjects
+from chalkline.modules.classes.access import (
+    build_own_class_condition,
+    build_readable_condition,
+    can_write_all_subjects,
+)
 from chalkline.modules.classes.models import SchoolClass
 from chalkline.modules.classes.schemas import (
     ClassPage,
     ClassQuery,
     ClassResponse,
+    ClassRosterPage,
     ClassRosterResponse,
 )
 from chalkline.modules.students.access import list_active_students, select_student_count
@@ -50,6 +55,18 @@ def get_class_roster(user: CurrentUser, school_class: SchoolClass) -> ClassRoste
     [row] = fetch_rows(_select_classes(user).where(SchoolClass.id == school_class.id))
     students = list_active_students(Student.class_id == school_class.id)
     return ClassRosterResponse(**dict(_serialize_class(user, row)), students=students)
+
+
+def list_own_rosters(user: CurrentUser, query: PageQuery) -> ClassRosterPage:
+    statement = _select_classes(user).where(build_own_class_condition(user))
+    page = fetch_page(statement, query, [SchoolClass.name, SchoolClass.id])
+    rosters = {
+        row["id"]: ClassRosterResponse(**dict(_serialize_class(user, row)), students=[])
+        for row in page.items
+    }
+    for student in list_active_students(Student.class_id.in_(rosters.keys())):
+        rosters[student.class_id].students.append(student)
+    return ClassRosterPage(items=list(rosters.values()), next_cursor=page.next_cursor)
 
 
 def _select_classes(user: CurrentUser) -> Select[*tuple[Any, ...]]:

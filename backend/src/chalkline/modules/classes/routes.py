@@ -1,5 +1,6 @@
 from chalkline.common.application import create_blueprint
 from chalkline.common.current_user import Role, get_current_user
+from chalkline.common.pagination import PageQuery
 from chalkline.common.schemas import DeletionResponse
 from chalkline.common.setup_lock import hold_setup_lock
 from chalkline.modules.auth.access import require_roles
@@ -10,6 +11,7 @@ from chalkline.modules.classes.schemas import (
     ClassPath,
     ClassQuery,
     ClassRequest,
+    ClassRosterPage,
     ClassRosterResponse,
     ClassStatusRequest,
 )
@@ -22,6 +24,13 @@ blueprint = create_blueprint("classes")
 def list_classes(query: ClassQuery) -> ClassPage:
     """List a teacher's own classes, or every class for an officer or an admin."""
     return listing.list_classes(get_current_user(), query)
+
+
+@blueprint.get("/own-classes/rosters", responses={200: ClassRosterPage})
+@require_roles(Role.TEACHER, Role.ADMIN)
+def list_own_rosters(query: PageQuery) -> ClassRosterPage:
+    """List the rosters of the classes that the caller personally teaches, for use offline."""
+    return listing.list_own_rosters(get_current_user(), query)
 
 
 @blueprint.get("/classes/<uuid:class_id>", responses={200: ClassRosterResponse})

@@ -45,3 +45,7 @@ class ClassPage(PageResponse[ClassResponse]):
 
 class ClassRosterResponse(ClassResponse):
     students: list[StudentSummaryResponse] = Field(description="Active, in alphabetical order.")
+
+
+class ClassRosterPage(PageResponse[ClassRosterResponse]):
+    pass
