@@ -41,3 +41,9 @@ export async function toggleCheckbox(name: string | RegExp) {
 export async function pressRadio(name: string | RegExp) {
   fireEvent.press(await screen.findByRole('radio', { name }));
 }
+
+/** Types `text` into the mark cell labelled `label`, which a press turns into an input. */
+export async function enterMark(label: string, text: string) {
+  fireEvent.press(await screen.findByLabelText(label));
+  await fillField(label, text);
+}

@@ -6,7 +6,7 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useRefreshControl } from './use-refresh-control';
 
 /** Keeps a focused input and its error above the screen's footer, which rides on the keyboard. */
-const KEYBOARD_OFFSET = 120;
+export const KEYBOARD_OFFSET = 120;
 
 interface ScrollContentProps extends PropsWithChildren {
   onRefresh?(): Promise<unknown>;

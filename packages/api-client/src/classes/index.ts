@@ -1,2 +1,3 @@
+export { canWriteSubject, listClassSubjects } from './class-permissions';
 export * from './classes.hooks';
 export * from './classes.writes';

@@ -1,3 +1,7 @@
 import type { Domain } from '../domain';
+import * as writes from './lessons.writes';
 
-export const lessonsDomain: Domain = {};
+export const lessonsDomain: Domain = {
+  writes: Object.values(writes),
+  persistedOperations: ['getLessonPlan', 'getLesson'],
+};

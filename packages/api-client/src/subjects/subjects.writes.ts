@@ -8,6 +8,10 @@ const SUBJECT_QUERIES: readonly OperationId[] = [
   'listSlots',
   'listClasses',
   'getClass',
+  'getMarkSheet',
+  'getStudentMarks',
+  'getLessonPlan',
+  'getLesson',
 ];
 
 export const createSubjectWrite = defineWrite({

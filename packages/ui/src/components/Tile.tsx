@@ -38,12 +38,12 @@ export function AreaTile({
   );
 }
 
-/** A compact link to a related screen. A wrapping `Row` fits three or four on a line. */
+/** A compact link to a related screen, for a `ShortcutGrid`. */
 export function ShortcutTile({ title, icon: IconComponent, hue, onPress }: TileProps): ReactNode {
   const { color, tint } = useTheme().hues[hue];
   return (
     <Touchable onPress={() => onPress()} style={[styles.shortcut, { backgroundColor: tint }]}>
-      <IconComponent size={26} color={color} weight="duotone" />
+      <IconComponent size={22} color={color} weight="duotone" />
       <Text variant="label" hue={hue} align="center">
         {title}
       </Text>
@@ -62,13 +62,12 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
   },
   shortcut: {
-    flexGrow: 1,
-    flexBasis: 82,
+    flex: 1,
     alignSelf: 'stretch',
     alignItems: 'center',
-    gap: spacing.xs,
-    paddingHorizontal: spacing.xs,
-    paddingVertical: spacing.md,
-    borderRadius: radius.tile,
+    gap: 2,
+    paddingHorizontal: 2,
+    paddingVertical: spacing.sm,
+    borderRadius: radius.control,
   },
 });

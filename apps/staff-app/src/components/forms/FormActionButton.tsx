@@ -16,6 +16,8 @@ interface FormActionButtonProps {
   submitWrite(): Promise<WriteResult>;
   /** Leaves the editor. The default goes back. */
   onFinish?(): void;
+  /** Keeps the button enabled without a connection. */
+  worksOffline?: boolean;
 }
 
 /** An editor's alternative to Save, such as Delete: it asks first, then closes the editor. */
@@ -28,6 +30,7 @@ export function FormActionButton({
   successMessage,
   submitWrite,
   onFinish,
+  worksOffline = false,
 }: FormActionButtonProps): ReactNode {
   const navigation = useNavigation();
   const requestConfirmation = useConfirmation();
@@ -41,7 +44,8 @@ export function FormActionButton({
 
   return (
     <Button
-      {...buttonProps}
+      isLoading={buttonProps.isLoading}
+      isDisabled={buttonProps.isDisabled && !worksOffline}
       label={label}
       icon={icon}
       hue={hue}

@@ -3,7 +3,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 
 /** Asks before the current screen closes while `hasChanges` is true. */
-export function useDiscardGuard(hasChanges: boolean): void {
+export function useDiscardGuard(hasChanges: boolean, onDiscard?: () => void): void {
   const navigation = useNavigation();
   const requestConfirmation = useConfirmation();
   usePreventRemove(hasChanges, ({ data }) =>
@@ -14,7 +14,10 @@ export function useDiscardGuard(hasChanges: boolean): void {
       hue: 'error',
       confirmLabel: 'Discard changes',
       cancelLabel: 'Keep editing',
-      onConfirm: () => navigation.dispatch(data.action),
+      onConfirm: () => {
+        onDiscard?.();
+        navigation.dispatch(data.action);
+      },
     }),
   );
 }

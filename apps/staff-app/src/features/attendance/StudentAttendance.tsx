@@ -1,4 +1,4 @@
-import { useSchoolTime, type StudentResponse } from '@chalkline/api-client';
+import { useSchoolTime, type StudentSummaryResponse } from '@chalkline/api-client';
 import { countStatuses, useStudentAttendance } from '@chalkline/api-client/attendance';
 import { StatTile } from '@chalkline/ui';
 import { useState, type ReactNode } from 'react';
@@ -7,7 +7,7 @@ import { QueryPlaceholder } from '../../components/QueryPlaceholder';
 import { CountTiles } from './CountTiles';
 import { MonthCalendar } from './MonthCalendar';
 
-export function AttendanceRateTile({ student }: { student: StudentResponse }): ReactNode {
+export function AttendanceRateTile({ student }: { student: StudentSummaryResponse }): ReactNode {
   const rate = useStudentAttendance(student.id, useCurrentMonth()).data?.rate ?? null;
   return (
     <StatTile isCompact hue="people" label="Attendance" value={rate === null ? '–' : `${rate}%`} />
@@ -15,7 +15,7 @@ export function AttendanceRateTile({ student }: { student: StudentResponse }): R
 }
 
 /** A student's class records, a month at a time. */
-export function AttendanceSection({ student }: { student: StudentResponse }): ReactNode {
+export function AttendanceSection({ student }: { student: StudentSummaryResponse }): ReactNode {
   const currentMonth = useCurrentMonth();
   const [month, setMonth] = useState(currentMonth);
   const query = useStudentAttendance(student.id, month);

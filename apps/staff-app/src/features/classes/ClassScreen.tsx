@@ -1,6 +1,6 @@
 import { useHasRole, type ClassResponse } from '@chalkline/api-client';
 import { useClass } from '@chalkline/api-client/classes';
-import { IconButton, Row, ShortcutTile, StateCard } from '@chalkline/ui';
+import { IconButton, ShortcutGrid, ShortcutTile, StateCard } from '@chalkline/ui';
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import { ArchiveIcon } from 'phosphor-react-native/src/icons/Archive';
 import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
@@ -71,7 +71,7 @@ function Shortcuts({ schoolClass }: { schoolClass: ClassResponse }): ReactNode {
       permittedNames.includes(screenName) && (isVisible?.(schoolClass) ?? true),
   );
   return (
-    <Row gap="sm" wraps>
+    <ShortcutGrid>
       {shortcuts.map(({ screenName, title, icon, hue }) => (
         <ShortcutTile
           key={screenName}
@@ -83,7 +83,7 @@ function Shortcuts({ schoolClass }: { schoolClass: ClassResponse }): ReactNode {
           }
         />
       ))}
-    </Row>
+    </ShortcutGrid>
   );
 }
 

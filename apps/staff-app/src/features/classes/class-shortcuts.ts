@@ -3,6 +3,8 @@ import type { Hue, Icon } from '@chalkline/ui';
 import { ArrowsLeftRightIcon } from 'phosphor-react-native/src/icons/ArrowsLeftRight';
 import { CalendarDotsIcon } from 'phosphor-react-native/src/icons/CalendarDots';
 import { ClipboardTextIcon } from 'phosphor-react-native/src/icons/ClipboardText';
+import { ExamIcon } from 'phosphor-react-native/src/icons/Exam';
+import { NotebookIcon } from 'phosphor-react-native/src/icons/Notebook';
 import { UserPlusIcon } from 'phosphor-react-native/src/icons/UserPlus';
 
 import type { ScreenName } from '../../navigation/screen-definition';
@@ -25,6 +27,20 @@ export const CLASS_SHORTCUTS: readonly ClassShortcut[] = [
     icon: ClipboardTextIcon,
     hue: 'people',
     isVisible: ({ isArchived }) => !isArchived,
+  },
+  {
+    screenName: 'Marks',
+    title: 'Marks',
+    icon: ExamIcon,
+    hue: 'teaching',
+    isVisible: ({ isTeaching }) => isTeaching,
+  },
+  {
+    screenName: 'LessonPlan',
+    title: 'Lesson Plan',
+    icon: NotebookIcon,
+    hue: 'transport',
+    isVisible: ({ isTeaching }) => isTeaching,
   },
   {
     screenName: 'Timetable',

@@ -1,5 +1,5 @@
-import { refetchActiveQueries, useHasRole, type StudentResponse } from '@chalkline/api-client';
-import { useStudent } from '@chalkline/api-client/students';
+import { refetchActiveQueries, useHasRole } from '@chalkline/api-client';
+import { useStudentOverview, type StudentOverview } from '@chalkline/api-client/students';
 import {
   Avatar,
   brandColors,
@@ -29,13 +29,13 @@ const MAX_TITLE_LENGTH = 16;
 export function StudentProfileScreen(): ReactNode {
   const { id } = useScreenParams<'Student'>();
   return (
-    <RecordLoader query={useStudent(id)} title="Student" subject="the student">
+    <RecordLoader query={useStudentOverview(id)} title="Student" subject="the student">
       {(student) => <StudentProfile student={student} />}
     </RecordLoader>
   );
 }
 
-function StudentProfile({ student }: { student: StudentResponse }): ReactNode {
+function StudentProfile({ student }: { student: StudentOverview }): ReactNode {
   const navigation = useNavigation();
   const isAdmin = useHasRole('admin');
   const [selectedLabel, setSelectedLabel] = useState('');
@@ -78,7 +78,7 @@ function StudentProfile({ student }: { student: StudentResponse }): ReactNode {
   );
 }
 
-function StudentHero({ student }: { student: StudentResponse }): ReactNode {
+function StudentHero({ student }: { student: StudentOverview }): ReactNode {
   const hasLongName = student.fullName.length > MAX_TITLE_LENGTH;
   return (
     <Hero>

@@ -17,13 +17,9 @@ import type { ReactNode } from 'react';
 
 import { SubjectBlob } from '../../components/SubjectBlob';
 import { joinDetails } from '../../formatting/details';
+import { listDates } from '../../formatting/weeks';
 import { formatTimeRange } from './clock-time';
-import {
-  buildDays,
-  listDates,
-  listUpcomingOccurrences,
-  type SlotOccurrence,
-} from './timetable-days';
+import { buildDays, listUpcomingOccurrences, type SlotOccurrence } from './timetable-days';
 import { formatOccurrenceStatus } from './timetable-text';
 
 /** Two weeks, so that a weekly lesson is found even if it next falls on a holiday. */

@@ -24,10 +24,10 @@ import { QueryContent } from '../../components/QueryContent';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { shiftDate } from '../../formatting/dates';
+import { formatWeekRange, getCurrentWeekStart, listDates } from '../../formatting/weeks';
 import { useScreenParams } from '../../navigation/screen-definition';
 import { ClassSwitcher } from './ClassSwitcher';
-import { buildDays, getCurrentWeekStart, listDates, listVisibleWeekdays } from './timetable-days';
-import { formatWeekRange } from './timetable-text';
+import { buildDays, listVisibleWeekdays } from './timetable-days';
 import { useTimetableSelection, type TimetableSelection } from './use-timetable-selection';
 import { WeekAgenda } from './WeekAgenda';
 

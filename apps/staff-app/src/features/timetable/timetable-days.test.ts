@@ -1,15 +1,10 @@
 import { expect, test } from '@jest/globals';
 
 import { MATHEMATICS_SLOT } from '../../../test/school-fixtures';
+import { formatWeekRange, getCurrentWeekStart, listDates } from '../../formatting/weeks';
 import { proposeSlotValues } from './slot-values';
-import {
-  buildDays,
-  getCurrentWeekStart,
-  listDates,
-  listUpcomingOccurrences,
-  listVisibleWeekdays,
-} from './timetable-days';
-import { formatOccurrenceStatus, formatWeekRange } from './timetable-text';
+import { buildDays, listUpcomingOccurrences, listVisibleWeekdays } from './timetable-days';
+import { formatOccurrenceStatus } from './timetable-text';
 
 test.each([
   ['2027-01-10', 7, [7, 1, 2, 3, 4], '2027-01-10'],

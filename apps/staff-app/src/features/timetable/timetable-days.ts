@@ -2,8 +2,7 @@ import type { HolidayResponse, SchoolTime, SlotResponse } from '@chalkline/api-c
 import { getISODay } from 'date-fns/getISODay';
 import { parseISO } from 'date-fns/parseISO';
 
-import { shiftDate } from '../../formatting/dates';
-import { getWeekdayIndex, sortWeekdays } from '../../formatting/weekdays';
+import { sortWeekdays } from '../../formatting/weekdays';
 
 export interface TimetableDay {
   /** `yyyy-MM-dd` */
@@ -18,10 +17,6 @@ export interface TimetableDay {
 export interface SlotOccurrence {
   date: string;
   slot: SlotResponse;
-}
-
-export function listDates(firstDate: string, dayCount: number): string[] {
-  return Array.from({ length: dayCount }, (_, index) => shiftDate(firstDate, index));
 }
 
 export function buildDays(
@@ -47,15 +42,6 @@ export function listVisibleWeekdays(
 ): number[] {
   const weekdays = new Set([...schoolWeekdays, ...slots.map(({ weekday }) => weekday)]);
   return sortWeekdays([...weekdays], schoolWeekdays[0]);
-}
-
-/** Returns the first date of this week, or of the next once the last of `weekdays` has passed. */
-export function getCurrentWeekStart(now: SchoolTime, weekdays: readonly number[]): string {
-  const todayIndex = getWeekdayIndex(now.weekday, weekdays[0]);
-  const isWeekOver = weekdays.every(
-    (weekday) => getWeekdayIndex(weekday, weekdays[0]) < todayIndex,
-  );
-  return shiftDate(now.date, (isWeekOver ? 7 : 0) - todayIndex);
 }
 
 /** Returns the occurrences in `days` that have not ended at `now` and are not on a holiday. */

@@ -5,7 +5,9 @@ import {
   useSchoolTimeConverter,
   type QueuedWrite,
 } from '@chalkline/api-client';
+import { findMarkWriteClassId } from '@chalkline/api-client/marks';
 import { Banner, Button, Card, Row, Stack, Text, useConfirmation } from '@chalkline/ui';
+import { useNavigation } from '@react-navigation/native';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
 import type { ReactNode } from 'react';
@@ -15,6 +17,8 @@ import { formatShortDate } from '../../formatting/dates';
 /** One queued write with its values. A rejected write also shows its reason, Retry and Discard. */
 export function WriteCard({ write }: { write: QueuedWrite }): ReactNode {
   const { id, summary, rejection } = write;
+  const navigation = useNavigation();
+  const markClassId = findMarkWriteClassId(write);
   const requestConfirmation = useConfirmation();
   const today = useSchoolTime().date;
   const { date, time } = useSchoolTimeConverter()(write.createdAt);
@@ -40,6 +44,15 @@ export function WriteCard({ write }: { write: QueuedWrite }): ReactNode {
       {rejection && (
         <>
           <Banner hue="error" icon={WarningCircleIcon} message={rejection.message} />
+          {markClassId !== undefined && (
+            <Button
+              label="Review marks"
+              hue="teaching"
+              onPress={() =>
+                navigation.navigate('MarkReview', { classId: markClassId }, { pop: true })
+              }
+            />
+          )}
           <Row gap="sm">
             <Stack isFlexible>
               <Button

@@ -1,0 +1,3 @@
+export * from './behaviour.hooks';
+export * from './behaviour.writes';
+export type { BehaviourEntry } from './pending-behaviour';

@@ -1,0 +1,2 @@
+export * from './lessons.hooks';
+export * from './lessons.writes';
