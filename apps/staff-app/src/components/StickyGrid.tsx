@@ -18,8 +18,6 @@ import {
   StyleSheet,
   useWindowDimensions,
   View,
-  type NativeScrollEvent,
-  type NativeSyntheticEvent,
   type ScrollView,
   type ScrollViewProps,
 } from 'react-native';
@@ -113,9 +111,12 @@ export function StickyGrid<Item>({
     }
   }, [activeColumnIndex]);
 
-  function recordOffset({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
-    offsetRef.current = nativeEvent.contentOffset.x;
-  }
+  useEffect(() => {
+    const listenerId = scrollX.addListener(({ value }) => {
+      offsetRef.current = value;
+    });
+    return () => scrollX.removeListener(listenerId);
+  }, [scrollX]);
 
   function handleContentSizeChange(measuredWidth: number): void {
     if (startsAtEnd && measuredWidth > 0 && measuredWidth !== measuredWidthRef.current) {
@@ -138,7 +139,6 @@ export function StickyGrid<Item>({
           scrollEventThrottle={1}
           onScroll={Animated.event([{ nativeEvent: { contentOffset: { x: scrollX } } }], {
             useNativeDriver: true,
-            listener: recordOffset,
           })}
           onContentSizeChange={handleContentSizeChange}
         >

@@ -17,7 +17,7 @@ import type { MarkEntryStore } from './mark-entry.store';
 import { formatAverage } from './mark-text';
 import { MarkRow } from './MarkRow';
 
-const GRID_SIZES: GridSizes = { minLeadingWidth: 132, minColumnWidth: 68, maxColumnWidth: 96 };
+const GRID_SIZES: GridSizes = { minLeadingWidth: 140, minColumnWidth: 68, maxColumnWidth: 96 };
 
 interface MarkGridProps {
   store: MarkEntryStore;

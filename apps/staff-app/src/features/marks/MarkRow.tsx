@@ -18,6 +18,9 @@ import { isDraftChanged, type MarkEntryStore } from './mark-entry.store';
 import { formatAverage, formatScore } from './mark-text';
 import { MarkCell, type CellStatus } from './MarkCell';
 
+/** A longer name is set in smaller type, so that its words fit the column. */
+const MAX_NAME_LENGTH = 24;
+
 interface MarkRowProps {
   store: MarkEntryStore;
   student: MarkStudentResponse;
@@ -90,7 +93,10 @@ export const MarkRow = memo(function MarkRow({
           onPress={() => navigation.navigate('Student', { id: student.id })}
           style={styles.student}
         >
-          <Text variant="button" numberOfLines={4}>
+          <Text
+            variant={student.fullName.length > MAX_NAME_LENGTH ? 'label' : 'button'}
+            numberOfLines={4}
+          >
             {student.fullName}
           </Text>
           <Text variant="detail">{formatAverage(calculateAverage(cells), 'Not graded')}</Text>
