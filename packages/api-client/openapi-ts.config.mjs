@@ -2,7 +2,8 @@ import { defineConfig } from '@hey-api/openapi-ts';
 
 export default defineConfig({
   input: './backend/openapi.json',
-  output: './packages/api-client/src/generated',
+  // Deleting the directory would make a running Metro lose track of it.
+  output: { path: './packages/api-client/src/generated', clean: false },
   plugins: [
     { name: '@hey-api/client-axios', throwOnError: true },
     '@hey-api/typescript',
