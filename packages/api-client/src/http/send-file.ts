@@ -9,22 +9,27 @@ export type FileRequest<Data> = Omit<Data, 'body'> & { method: 'POST' | 'PUT' };
 
 interface SendFileOptions {
   abortController?: AbortController;
+  timeoutMs?: number;
   /** `progress` is from 0 to 1. */
   onProgress?(progress: number): void;
 }
 
 /**
- * Sends `file` as a multipart body, and times out after `REQUEST_TIMEOUT_MS` without progress.
+ * Sends `file` as a multipart body, and times out after `timeoutMs` without progress.
  * The generated functions take only a `Blob`, which a phone would have to hold in memory.
  */
 export async function sendFile<Response>(
   request: FileRequest<Pick<RequestOptions, 'url' | 'path' | 'query'>>,
   file: LocalFile,
-  { abortController = new AbortController(), onProgress }: SendFileOptions = {},
+  {
+    abortController = new AbortController(),
+    timeoutMs = REQUEST_TIMEOUT_MS,
+    onProgress,
+  }: SendFileOptions = {},
 ): Promise<Response> {
   const formData = await getApiConfig().fileStore.createFormData(file);
   const abortRequest = (): void => abortController.abort();
-  let timeoutTimer = setTimeout(abortRequest, REQUEST_TIMEOUT_MS);
+  let timeoutTimer = setTimeout(abortRequest, timeoutMs);
   try {
     const { data } = await authenticatedAxios.request<Response>({
       method: request.method,
@@ -35,7 +40,7 @@ export async function sendFile<Response>(
       signal: abortController.signal,
       onUploadProgress: ({ progress = 0 }) => {
         clearTimeout(timeoutTimer);
-        timeoutTimer = setTimeout(abortRequest, REQUEST_TIMEOUT_MS);
+        timeoutTimer = setTimeout(abortRequest, timeoutMs);
         onProgress?.(progress);
       },
     });

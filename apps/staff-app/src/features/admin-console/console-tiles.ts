@@ -4,6 +4,7 @@ import { BooksIcon } from 'phosphor-react-native/src/icons/Books';
 import { BusIcon } from 'phosphor-react-native/src/icons/Bus';
 import { CalendarDotsIcon } from 'phosphor-react-native/src/icons/CalendarDots';
 import { ChalkboardTeacherIcon } from 'phosphor-react-native/src/icons/ChalkboardTeacher';
+import { FileArrowUpIcon } from 'phosphor-react-native/src/icons/FileArrowUp';
 import { GearSixIcon } from 'phosphor-react-native/src/icons/GearSix';
 import { GraduationCapIcon } from 'phosphor-react-native/src/icons/GraduationCap';
 import { IdentificationBadgeIcon } from 'phosphor-react-native/src/icons/IdentificationBadge';
@@ -89,6 +90,13 @@ export const CONSOLE_TILES: readonly ConsoleTile[] = [
     description: 'Staff training',
     icon: GraduationCapIcon,
     hue: 'teaching',
+  },
+  {
+    screenName: 'Import',
+    title: 'Import',
+    description: 'From spreadsheets',
+    icon: FileArrowUpIcon,
+    hue: 'success',
   },
   {
     screenName: 'Branding',

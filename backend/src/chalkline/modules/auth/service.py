@@ -112,9 +112,9 @@ def revoke_user_sessions(user_id: UUID) -> None:
     _revoke_sessions(AuthSession.user_id == user_id)
 
 
-def disconnect_user_sockets(user_id: UUID) -> None:
-    """Close the sockets of `user_id` after the commit, without signing the user out."""
-    _disconnect_sockets(AuthSession.user_id == user_id)
+def disconnect_user_sockets(*user_ids: UUID) -> None:
+    """Close the sockets of `user_ids` after the commit, without signing the users out."""
+    _disconnect_sockets(AuthSession.user_id.in_(user_ids))
 
 
 def _verify_current_password(user: User, password: str) -> None:

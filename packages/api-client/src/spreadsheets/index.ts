@@ -1,0 +1,2 @@
+export * from './spreadsheets.api';
+export * from './spreadsheets.hooks';
