@@ -15,6 +15,7 @@ from chalkline.common.error_handlers import create_error_response
 from chalkline.common.idempotency import requires_idempotency_key, run_idempotent_write
 from chalkline.common.schemas import ErrorResponse
 from chalkline.infra.database import commit_transaction
+from chalkline.infra.request_log import init_request_log
 
 API_PREFIX = "/api/v1"
 MAX_BODY_BYTES = 1024 * 1024
@@ -32,6 +33,7 @@ class Application(OpenAPI):
         )
         self.register_error_handler(Exception, create_error_response)
         self.after_request(_add_security_headers)
+        init_request_log(self)
 
     def register_schema(self, schema: type[BaseModel], mode: JsonSchemaMode) -> None:
         """Add `schema`, which no route refers to, and its nested schemas to the OpenAPI file."""

@@ -72,7 +72,8 @@ class RelayPushGateway:
                 if any(text in failure.error for text in INVALID_TOKEN_ERRORS):
                     session.execute(delete(PushDevice).filter_by(token=device.token))
                 else:
-                    transient_errors.append(failure.error)
+                    # An APNs network error quotes the request URL, which ends in the token.
+                    transient_errors.append(failure.error.replace(device.token, "<token>"))
         if transient_errors:
             raise PushDeliveryError(f"The relay reported {transient_errors}.")
 
