@@ -3,9 +3,12 @@
 from uuid import uuid4
 
 from flask import Blueprint
+from sqlalchemy import update
 
 from chalkline.common.access_rules import allow_public
 from chalkline.common.clock import get_current_time
+from chalkline.infra.database import get_session
+from chalkline.modules.users.models import User
 from dev.server.seed.scenarios import SCENARIOS
 
 SCENARIO_HOUR = 8
@@ -18,6 +21,8 @@ blueprint = Blueprint("scenarios", __name__, url_prefix="/dev")
 def create_scenario(name: str) -> dict[str, str]:
     school_code = f"S{uuid4().hex[:7].upper()}"
     SCENARIOS[name](school_code, _find_morning_time_zone())
+    # Only a user who has yet to choose a password starts at the Tour.
+    get_session().execute(update(User).where(~User.must_change_password).values(tour_seen=True))
     return {"schoolCode": school_code}
 
 

@@ -32,6 +32,7 @@ test('a temporary password must be replaced before Home opens', async () => {
 
   await fillNewPassword();
   await pressButton('Save and continue');
+  await pressButton('Skip');
 
   expect(await screen.findByText('Morning, Alex')).toBeVisible();
 });

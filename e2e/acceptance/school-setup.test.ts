@@ -74,6 +74,7 @@ async function replaceTemporaryPassword() {
   await fillField('New password', 'a new password');
   await fillField('Repeat new password', 'a new password');
   await pressButton('Save and continue');
+  await pressButton('Skip');
 }
 
 test('check 1: a new school’s first slot appears on Timetable with its time', async () => {

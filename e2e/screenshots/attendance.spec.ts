@@ -6,7 +6,7 @@ test('taking attendance', async ({ preview, page, context }) => {
   await preview.pressTab('Attendance');
   await preview.captureScreen('attendance-overview', 'Still to take');
   await preview.pressButton('Record late arrival');
-  await preview.fillField('Search students', 'max');
+  await page.getByRole('searchbox').fill('max');
   await preview.captureScreen('late-arrival', 'Maximiliana');
   await preview.pressButton('Back');
   await preview.pressButton('Gate register');

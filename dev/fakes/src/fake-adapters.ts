@@ -11,6 +11,7 @@ import { FakePrinter } from './fake-printer';
 import { fakeTokenStore } from './fake-token-store';
 import { FakeDateTimePicker } from './FakeDateTimePicker';
 import { FakeMap } from './FakeMap';
+import { FakePager } from './FakePager';
 
 export interface FakeAdapters extends Adapters {
   network: FakeNetwork;
@@ -36,5 +37,6 @@ export function createFakeAdapters(): FakeAdapters {
     printer: new FakePrinter(),
     openSettings: async () => console.info('A phone would open its settings now.'),
     DateTimePicker: FakeDateTimePicker,
+    Pager: FakePager,
   };
 }

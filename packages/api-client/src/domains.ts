@@ -16,10 +16,12 @@ import { schoolsDomain } from './schools/schools.domain';
 import { studentsDomain } from './students/students.domain';
 import { subjectsDomain } from './subjects/subjects.domain';
 import { timetableDomain } from './timetable/timetable.domain';
+import { tourDomain } from './tour/tour.domain';
 import { tripsDomain } from './trips/trips.domain';
 import { usersDomain } from './users/users.domain';
 
 export const DOMAINS: readonly Domain[] = [
+  tourDomain,
   lessonsDomain,
   behaviourDomain,
   marksDomain,

@@ -10,6 +10,7 @@ import type { LocationAdapter } from './location';
 import type { MapAdapter } from './map';
 import type { NetworkAdapter } from './network';
 import type { NotificationsAdapter } from './notifications';
+import type { PagerProps } from './pager';
 import type { PrinterAdapter } from './printer';
 
 export type * from './audio';
@@ -21,6 +22,7 @@ export type * from './location';
 export * from './map';
 export type * from './network';
 export type * from './notifications';
+export type * from './pager';
 export type * from './printer';
 
 /** Everything that the app needs from the device and that cannot run everywhere. */
@@ -38,6 +40,7 @@ export interface Adapters {
   /** Opens this app's page in the phone's settings. */
   openSettings(): Promise<void>;
   DateTimePicker: ComponentType<DateTimePickerProps>;
+  Pager: ComponentType<PagerProps>;
 }
 
 export const AdaptersContext = createContext<Adapters | null>(null);

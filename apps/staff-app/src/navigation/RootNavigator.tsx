@@ -1,4 +1,5 @@
 import { AccountContext, useAuthStore, useLifecycleStore } from '@chalkline/api-client';
+import { markTourSeen } from '@chalkline/api-client/tour';
 import { ConfirmationProvider, Stack, useTheme } from '@chalkline/ui';
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import * as SplashScreen from 'expo-splash-screen';
@@ -7,6 +8,7 @@ import { useEffect, useMemo, type ReactNode } from 'react';
 import { SchoolCodeScreen } from '../features/account/SchoolCodeScreen';
 import { SignInScreen } from '../features/account/SignInScreen';
 import { TemporaryPasswordScreen } from '../features/account/TemporaryPasswordScreen';
+import { Tour } from '../features/tour/Tour';
 import { useSignedOutCleanup } from '../features/notices/use-notifications';
 import { useIncomingLinks } from './deep-links';
 import { navigationRef } from './navigation-ref';
@@ -44,15 +46,22 @@ export function RootNavigator({ signInFooter }: RootNavigatorProps): ReactNode {
 }
 
 function CurrentStep({ signInFooter }: RootNavigatorProps): ReactNode {
-  const user = useAuthStore((state) => state.account?.user);
+  const account = useAuthStore((state) => state.account);
   const school = useAuthStore((state) => state.rememberedSchool);
   const sessionUserId = useLifecycleStore((state) => state.session?.userId);
 
-  if (user?.mustChangePassword) {
+  if (account?.user.mustChangePassword) {
     return <TemporaryPasswordScreen />;
   }
-  if (user) {
-    return sessionUserId === user.id && <SignedInStack />;
+  if (account && account.user.id !== sessionUserId) {
+    return null;
+  }
+  if (account) {
+    return account.user.tourSeen ? (
+      <SignedInStack />
+    ) : (
+      <Tour onFinish={() => void markTourSeen(account)} />
+    );
   }
   return school ? (
     <SignInScreen school={school} footer={signInFooter} />

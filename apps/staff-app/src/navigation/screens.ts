@@ -15,11 +15,13 @@ import { moreScreens } from '../features/more/screens';
 import { noticeScreens } from '../features/notices/screens';
 import { reminderScreens } from '../features/reminders/screens';
 import { safetyAlertScreens } from '../features/safety-alerts/screens';
+import { spreadsheetScreens } from '../features/spreadsheets/screens';
 import { studentProfileScreens } from '../features/student-profile/screens';
 import { studentScreens } from '../features/students/screens';
 import { subjectScreens } from '../features/subjects/screens';
 import { subscriptionScreens } from '../features/subscription/screens';
 import { timetableScreens } from '../features/timetable/screens';
+import { tourScreens } from '../features/tour/screens';
 import { tripScreens } from '../features/trips/screens';
 import { unsentChangeScreens } from '../features/unsent-changes/screens';
 import { userScreens } from '../features/users/screens';
@@ -49,6 +51,8 @@ export const SCREENS: readonly ScreenDefinition[] = [
   ...markScreens,
   ...behaviourScreens,
   ...lessonScreens,
+  ...spreadsheetScreens,
+  ...tourScreens,
   ...unsentChangeScreens,
   ...accountScreens,
   ...moreScreens,

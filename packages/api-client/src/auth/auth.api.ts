@@ -85,8 +85,11 @@ function saveAccount(
   { user, school, serverTime }: api.AccountResponse,
   { updatesClock }: { updatesClock: boolean },
 ): Promise<void> {
+  const storedUser = useAuthStore.getState().account?.user;
+  // The write that sets `tourSeen` on the server may still be queued.
+  const tourSeen = user.tourSeen || (storedUser?.id === user.id && storedUser.tourSeen);
   return saveAuthState({
-    account: { user, school },
+    account: { user: { ...user, tourSeen }, school },
     rememberedSchool: pickBranding(school),
     isSessionExpired: false,
     ...(updatesClock && { clockOffsetMs: Date.parse(serverTime) - Date.now() }),

@@ -8,6 +8,7 @@ import { nativeLinks } from './links';
 import { nativeLocation } from './location';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
 import { nativeMap } from './NativeMap';
+import { NativePager } from './NativePager';
 import { nativeNetwork } from './network';
 import { nativeNotifications } from './notifications';
 import { nativePrinter } from './printer';
@@ -26,4 +27,5 @@ export const nativeAdapters: Adapters = {
   printer: nativePrinter,
   openSettings: () => Linking.openSettings(),
   DateTimePicker: NativeDateTimePicker,
+  Pager: NativePager,
 };

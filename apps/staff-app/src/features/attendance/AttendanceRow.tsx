@@ -123,7 +123,13 @@ function StatusSwitch({ fullName, value, canBeLate, onSelect }: StatusSwitchProp
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 64, paddingLeft: spacing.lg, paddingRight: spacing.md, paddingVertical: 10 },
+  row: {
+    alignContent: 'center',
+    minHeight: 64,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.md,
+    paddingVertical: 10,
+  },
   // The switch wraps to a full line of its own when the name would get less than this basis.
   name: { flexGrow: 1000, flexShrink: 1, flexBasis: 110 },
   track: { flexGrow: 1, borderRadius: radius.control },

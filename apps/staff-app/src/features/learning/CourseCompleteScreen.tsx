@@ -54,7 +54,7 @@ export function CourseCompleteScreen(): ReactNode {
                 Well done!
               </Text>
               <Text color={brandColors.onHero} align="center">
-                You completed {course.title}.
+                You completed “{course.title}”.
               </Text>
             </Hero>
             <Row gap="sm">

@@ -70,12 +70,13 @@ function QuizGrade({
       />
       <Row gap="sm">
         <StatTile
+          isCompact
           hue={isPassed ? 'success' : 'warning'}
           label="This try"
           value={`${grade.score}%`}
         />
-        <StatTile hue="teaching" label="Your best" value={`${progress.quizScore}%`} />
-        <StatTile hue="neutral" label="To pass" value={`${course.passScore}%`} />
+        <StatTile isCompact hue="teaching" label="Your best" value={`${progress.quizScore}%`} />
+        <StatTile isCompact hue="neutral" label="To pass" value={`${course.passScore}%`} />
       </Row>
     </>
   );

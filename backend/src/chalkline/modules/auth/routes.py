@@ -4,7 +4,7 @@ from chalkline.common.clock import get_current_time
 from chalkline.common.current_user import get_current_user
 from chalkline.common.idempotency import skip_idempotency
 from chalkline.modules.auth import service
-from chalkline.modules.auth.access import allow_temporary_password
+from chalkline.modules.auth.access import allow_temporary_password, require_staff
 from chalkline.modules.auth.schemas import (
     AccessTokenResponse,
     AccountResponse,
@@ -50,6 +50,12 @@ def sign_out(body: RefreshTokenRequest) -> None:
 @allow_temporary_password
 def get_account() -> AccountResponse:
     return _serialize_account(get_user(get_current_user().id))
+
+
+@blueprint.put("/account/tour-seen", responses={204: None})
+@require_staff
+def mark_tour_seen() -> None:
+    get_user(get_current_user().id).tour_seen = True
 
 
 @blueprint.put("/account/password", responses={200: SignInResponse})

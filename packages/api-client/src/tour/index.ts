@@ -1,0 +1,1 @@
+export { markTourSeen } from './tour.writes';
