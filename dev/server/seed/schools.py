@@ -8,6 +8,7 @@ from dev.server.seed.attendance import seed_attendance
 from dev.server.seed.behaviour import seed_behaviour
 from dev.server.seed.branding import seed_branding
 from dev.server.seed.chat import seed_chat
+from dev.server.seed.coursework import seed_coursework
 from dev.server.seed.demo_school import DemoSchool
 from dev.server.seed.duties import seed_duties
 from dev.server.seed.guardians import seed_guardians
@@ -37,6 +38,7 @@ DEMO_SEED_STEPS: list[Callable[[DemoSchool], None]] = [
     seed_lessons,
     seed_chat,
     seed_integration_key,
+    seed_coursework,
 ]
 
 

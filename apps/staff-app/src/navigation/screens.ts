@@ -1,5 +1,6 @@
 import { accountScreens } from '../features/account/screens';
 import { adminConsoleScreens } from '../features/admin-console/screens';
+import { assignmentScreens } from '../features/assignments/screens';
 import { attachmentScreens } from '../features/attachments/screens';
 import { attendanceScreens } from '../features/attendance/screens';
 import { behaviourScreens } from '../features/behaviour/screens';
@@ -7,12 +8,14 @@ import { busRouteScreens } from '../features/bus-routes/screens';
 import { chatScreens } from '../features/chat/screens';
 import { classScreens } from '../features/classes/screens';
 import { dutyScreens } from '../features/duties/screens';
+import { examScreens } from '../features/exams/screens';
 import { homeScreens } from '../features/home/screens';
 import { learningScreens } from '../features/learning/screens';
 import { lessonScreens } from '../features/lessons/screens';
 import { markScreens } from '../features/marks/screens';
 import { moreScreens } from '../features/more/screens';
 import { noticeScreens } from '../features/notices/screens';
+import { onlineClassScreens } from '../features/online-classes/screens';
 import { reminderScreens } from '../features/reminders/screens';
 import { safetyAlertScreens } from '../features/safety-alerts/screens';
 import { spreadsheetScreens } from '../features/spreadsheets/screens';
@@ -53,6 +56,9 @@ export const SCREENS: readonly ScreenDefinition[] = [
   ...lessonScreens,
   ...spreadsheetScreens,
   ...tourScreens,
+  ...assignmentScreens,
+  ...examScreens,
+  ...onlineClassScreens,
   ...unsentChangeScreens,
   ...accountScreens,
   ...moreScreens,
