@@ -1,3 +1,4 @@
+from datetime import timedelta
 from uuid import uuid4
 
 from chalkline.common.clock import get_current_time
@@ -21,6 +22,24 @@ def post_event(client, trip, student, kind, **values):
 
 def post_action(client, trip, action, **body):
     return client.post(f"/api/v1/trips/{trip.id}/{action}", json=body)
+
+
+def get_past_time(**duration):
+    return get_current_time() - timedelta(**duration)
+
+
+def create_position_body(trip, *, at=None, **values):
+    defaults = {"tripId": str(trip.id), "lat": 24.71, "lng": 46.67, "speed": 8.5}
+    return defaults | {"at": (at or get_current_time()).isoformat()} | values
+
+
+def post_position(client, trip, **values):
+    return client.post("/api/v1/bus-positions", json=create_position_body(trip, **values))
+
+
+def put_location_status(client, trip, *, is_enabled):
+    body = {"isLocationEnabled": is_enabled}
+    return client.put(f"/api/v1/trips/{trip.id}/location-status", json=body)
 
 
 def get_roster(client, trip):

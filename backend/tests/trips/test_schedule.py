@@ -38,7 +38,7 @@ def test_schedule_includes_the_roster_of_each_route(driver_client, rider):
 
 
 def test_schedule_is_empty_without_a_route(driver_client):
-    assert driver_client.get(URL).json == {"trips": [], "routes": []}
+    assert driver_client.get(URL).json == {"trips": [], "routes": [], "contactAdminId": None}
 
 
 def test_schedule_omits_an_archived_route(driver_client, route):

@@ -1,5 +1,5 @@
 from chalkline.common.application import create_blueprint
-from chalkline.common.current_user import Role
+from chalkline.common.current_user import Role, get_current_user
 from chalkline.common.pagination import PageQuery
 from chalkline.common.schemas import DeletionResponse
 from chalkline.common.setup_lock import hold_setup_lock
@@ -38,7 +38,7 @@ def get_route(path: RoutePath) -> RouteResponse:
 @hold_setup_lock
 def create_route(body: RouteRequest) -> RouteResponse:
     route = Route()
-    service.save_route(route, body)
+    service.save_route(route, body, actor_id=get_current_user().id)
     return listing.get_route_details(route)
 
 
@@ -47,7 +47,7 @@ def create_route(body: RouteRequest) -> RouteResponse:
 @hold_setup_lock
 def update_route(path: RoutePath, body: RouteRequest) -> RouteResponse:
     route = access.get_route(path.route_id)
-    service.save_route(route, body)
+    service.save_route(route, body, actor_id=get_current_user().id)
     return listing.get_route_details(route)
 
 

@@ -17,17 +17,30 @@ from chalkline.modules.bus_routes.schemas import (
     StopRequest,
     StopStudentsRequest,
 )
+from chalkline.modules.notices.models import NoticeCategory
+from chalkline.modules.notices.service import DeepLink, send_notice
 from chalkline.modules.students.access import assert_no_students, get_assignable_students
 from chalkline.modules.students.models import Student
 from chalkline.modules.trips.models import Trip, TripStatus
 from chalkline.modules.users.access import get_assignable_driver
 
 
-def save_route(route: Route, request: RouteRequest) -> None:
+def save_route(route: Route, request: RouteRequest, *, actor_id: UUID) -> None:
+    """Save `route`, and notify its driver if `request` assigns a new one."""
+    previous_driver_id = route.driver_id
     route.driver_id = get_assignable_driver(request.driver_id).id if request.driver_id else None
     route.name = request.name
     get_session().add(route)
     get_session().flush()
+    if route.driver_id and route.driver_id != previous_driver_id:
+        send_notice(
+            [route.driver_id],
+            category=NoticeCategory.ROUTE,
+            title="Route assigned",
+            body=f"You now drive {route.name}.",
+            deep_link=DeepLink("route", route.id),
+            actor_id=actor_id,
+        )
 
 
 def delete_route(route: Route) -> DeletionResponse:

@@ -5,13 +5,18 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, and_, func, or_, select
 from sqlalchemy.orm import aliased
 
-from chalkline.common.current_user import CurrentUser
+from chalkline.common.current_user import CurrentUser, Role
 from chalkline.common.pagination import PageQuery, fetch_page
 from chalkline.common.search import SearchQuery, build_search_condition
 from chalkline.infra.database import fetch_rows, get_session
 from chalkline.modules.attachments.service import serialize_attachments
 from chalkline.modules.chat import access
-from chalkline.modules.chat.models import Conversation, ConversationMember, Message
+from chalkline.modules.chat.models import (
+    Conversation,
+    ConversationKind,
+    ConversationMember,
+    Message,
+)
 from chalkline.modules.chat.schemas import (
     ConversationPage,
     ConversationResponse,
@@ -25,6 +30,7 @@ from chalkline.modules.chat.schemas import (
 )
 from chalkline.modules.students.contacts import load_student_names, select_guardian_ids
 from chalkline.modules.students.models import Guardian, Student
+from chalkline.modules.users.access import build_active_role_condition
 from chalkline.modules.users.models import User
 
 MAX_UNREAD_COUNT = 100
@@ -160,6 +166,29 @@ def load_messages(conversation_id: UUID, condition: ColumnElement[bool]) -> list
         return []
     attachments = serialize_attachments(Message, [row["id"] for row in rows])
     return [MessageResponse(**row, attachments=attachments[row["id"]]) for row in rows]
+
+
+def find_contact_admin_id(user: CurrentUser) -> UUID | None:
+    """Return the other admin with whom `user` chatted last, else the first by name."""
+    last_message_time = (
+        select(Message.sent_at)
+        .join(Conversation, Conversation.id == Message.conversation_id)
+        .join(ConversationMember, ConversationMember.conversation_id == Conversation.id)
+        .join(OtherMember, OtherMember.conversation_id == Conversation.id)
+        .where(
+            Conversation.kind == ConversationKind.DIRECT,
+            Message.sequence == Conversation.last_sequence,
+            ConversationMember.user_id == user.id,
+            OtherMember.user_id == User.id,
+        )
+        .scalar_subquery()
+    )
+    return get_session().scalar(
+        select(User.id)
+        .where(build_active_role_condition(Role.ADMIN), User.id != user.id)
+        .order_by(last_message_time.desc().nulls_last(), User.display_name, User.id)
+        .limit(1)
+    )
 
 
 def list_guardian_contacts(user: CurrentUser, query: SearchQuery) -> GuardianContactPage:

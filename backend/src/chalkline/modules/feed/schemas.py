@@ -7,6 +7,7 @@ from pydantic import Field
 from chalkline.common.schemas import QuerySchema, Schema
 from chalkline.modules.attendance.models import AttendanceStatus
 from chalkline.modules.chat.schemas import MessageResponse
+from chalkline.modules.trips.models import TripDirection, TripEventKind
 
 
 class MessageFeedEvent(Schema):
@@ -27,7 +28,20 @@ class AbsenceFeedEvent(Schema):
     status: AttendanceStatus
 
 
-FeedEvent = MessageFeedEvent | AbsenceFeedEvent
+class BusFeedEvent(Schema):
+    """A student was marked on a bus. A correction voids the event with its trip and event ids."""
+
+    type: Literal["bus_event", "bus_event_correction"]
+    trip_id: UUID
+    event_id: UUID
+    student_id: UUID
+    kind: TripEventKind
+    at: dt.datetime = Field(description="When the mark was made or, in a correction, undone.")
+    route_name: str
+    direction: TripDirection
+
+
+FeedEvent = MessageFeedEvent | AbsenceFeedEvent | BusFeedEvent
 
 
 class FeedQuery(QuerySchema):

@@ -1,11 +1,12 @@
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import bindparam, or_, select
 from sqlalchemy.orm import contains_eager
 
 from chalkline.common.current_user import CurrentUser, Role
-from chalkline.common.errors import NotFoundError
+from chalkline.common.errors import ForbiddenError, NotFoundError
 from chalkline.infra.database import get_session
+from chalkline.modules.bus_routes.models import Route
 from chalkline.modules.trips.models import Trip
 
 SELECT_TRIP = (
@@ -15,11 +16,21 @@ SELECT_TRIP = (
     .where(Trip.id == bindparam("trip_id"))
 )
 LOCK_TRIP = SELECT_TRIP.with_for_update(of=Trip, key_share=True)
+# `is_trip_driver` as a condition on `Trip` joined to `Route`, for the driver `user_id`.
+IS_TRIP_DRIVER = or_(
+    Route.driver_id == bindparam("user_id"), Trip.started_by == bindparam("user_id")
+)
 
 
 def is_trip_driver(user: CurrentUser, trip: Trip) -> bool:
     """Return whether `user` drives the route of `trip` or started `trip`."""
     return user.has_role(Role.DRIVER) and user.id in {trip.route.driver_id, trip.started_by}
+
+
+def assert_trip_driver(user: CurrentUser, trip: Trip, *, action: str) -> None:
+    """Raise `ForbiddenError` unless `is_trip_driver`. `action` completes its message."""
+    if not is_trip_driver(user, trip):
+        raise ForbiddenError(f"Only this route’s driver can {action}.")
 
 
 def get_readable_trip(user: CurrentUser, trip_id: UUID) -> Trip:

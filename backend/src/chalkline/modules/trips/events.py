@@ -13,8 +13,9 @@ from chalkline.infra.database import get_session
 from chalkline.modules.students.models import Student
 from chalkline.modules.trips.access import is_trip_driver
 from chalkline.modules.trips.models import Rider, Trip, TripEvent, TripEventKind, TripStatus
+from chalkline.modules.trips.notices import notify_admins
 from chalkline.modules.trips.schemas import RecordTripEventRequest
-from chalkline.modules.trips.service import TripNotStartedError, reactivate_trip
+from chalkline.modules.trips.service import TripEndedError, TripNotStartedError, reactivate_trip
 from chalkline.modules.trips.transitions import RiderState, get_rider_state, is_transition_allowed
 
 INVALID_TRANSITION_MESSAGES = {
@@ -34,23 +35,31 @@ SELECT_RELATED_EVENTS = select(TripEvent).where(
 
 
 @dataclass(frozen=True)
-class RecordedEvent:
-    """`event` is the rider's effective event of the requested kind, if there is one."""
+class EventResult:
+    """`event` is the event that was recorded, repeated or voided, if there is one."""
 
     event: TripEvent | None
-    is_new: bool
+    changes_state: bool = False
+    # True if the rider's state became ABSENT or ceased to be.
+    changes_absence: bool = False
 
 
 def record_trip_event(
     trip: Trip, user: CurrentUser, request: RecordTripEventRequest
-) -> RecordedEvent:
-    """Record an event. A repeated event id or rider state changes nothing."""
+) -> EventResult:
+    """Record an event. A repeated event id or rider state changes nothing.
+
+    Neither does a queued mark that a colleague has recorded since it was made.
+    """
     _validate_trip_status(trip, user)
     events = _list_related_events(trip, request.student_id, request.id)
     state = _get_state(events)
+    matches = (event for event in events if event.kind is request.kind and not event.voided_at)
+    match = next(matches, None)
     if state.value == request.kind.value or any(event.id == request.id for event in events):
-        matches = (event for event in events if event.kind is request.kind and not event.voided_at)
-        return RecordedEvent(next(matches, None), is_new=False)
+        return EventResult(match)
+    if match and match.recorded_by != user.id and request.at <= match.at:
+        return EventResult(match)
     if not is_transition_allowed(state, request.kind):
         raise ValidationError(INVALID_TRANSITION_MESSAGES[state], code="invalid_transition")
     if not events:
@@ -58,29 +67,48 @@ def record_trip_event(
 
     event = TripEvent(trip_id=trip.id, recorded_by=user.id, **request.model_dump(by_alias=False))
     get_session().add(event)
-    if trip.status is TripStatus.ENDED and event.kind is TripEventKind.BOARDED:
-        reactivate_trip(trip)
-    return RecordedEvent(event, is_new=True)
+    new_state = RiderState(event.kind)
+    _reactivate_if_boarded(trip, user, new_state)
+    return _create_change_result(event, state, new_state)
 
 
 def undo_trip_event(
     trip: Trip, user: CurrentUser, event_id: UUID, *, voided_at: datetime
-) -> TripEvent | None:
-    """Void and return event `event_id`. Return None if it is unknown or already voided."""
+) -> EventResult:
+    """Void event `event_id`. An unknown or already voided id changes nothing."""
     _validate_trip_status(trip, user)
     event = get_session().get(TripEvent, {"trip_id": trip.id, "id": event_id})
     if event is None or event.voided_at:
-        return None
+        return EventResult(None)
     events = _list_related_events(trip, event.student_id, event_id)
-    if _get_state(events).value != event.kind.value:
+    state = _get_state(events)
+    if state.value != event.kind.value:
         raise ValidationError(
             "This student has a later mark. Undo that one first.", code="event_not_latest"
         )
 
     event.voided_at = voided_at
-    if trip.status is TripStatus.ENDED and _get_state(events) is RiderState.BOARDED:
+    new_state = _get_state(events)
+    _reactivate_if_boarded(trip, user, new_state)
+    return _create_change_result(event, state, new_state)
+
+
+def _create_change_result(
+    event: TripEvent, previous_state: RiderState, new_state: RiderState
+) -> EventResult:
+    changes_absence = RiderState.ABSENT in (previous_state, new_state)
+    return EventResult(event, changes_state=True, changes_absence=changes_absence)
+
+
+def _reactivate_if_boarded(trip: Trip, user: CurrentUser, rider_state: RiderState) -> None:
+    if trip.status is TripStatus.ENDED and rider_state is RiderState.BOARDED:
         reactivate_trip(trip)
-    return event
+        notify_admins(
+            trip,
+            title=f"{trip.route.name} is active again",
+            body=f"A mark from {user.display_name} shows a student on board after the trip ended.",
+            actor_id=user.id,
+        )
 
 
 def _validate_trip_status(trip: Trip, user: CurrentUser) -> None:
@@ -88,7 +116,7 @@ def _validate_trip_status(trip: Trip, user: CurrentUser) -> None:
     if trip.status is TripStatus.PLANNED:
         raise TripNotStartedError
     if trip.status is TripStatus.ENDED and not is_trip_driver(user, trip):
-        raise ValidationError("This trip has ended.", code="trip_ended")
+        raise TripEndedError
 
 
 def _list_related_events(trip: Trip, student_id: UUID, event_id: UUID) -> Sequence[TripEvent]:

@@ -46,8 +46,24 @@ class Trip(TenantModel):
     started_by: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
     ended_at: Mapped[dt.datetime | None]
     ended_by: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
+    is_location_enabled: Mapped[bool] = mapped_column(default=True, server_default="true")
+    is_timeout_notice_sent: Mapped[bool] = mapped_column(default=False, server_default="false")
+    is_overrun_notice_sent: Mapped[bool] = mapped_column(default=False, server_default="false")
 
     route: Mapped[Route] = relationship(lazy="raise")
+
+
+class BusPosition(TenantModel):
+    """A trip's newest position. Updating it does not wait for the trip's row lock."""
+
+    __tablename__ = "bus_positions"
+
+    trip_id: Mapped[UUID] = mapped_column(ForeignKey("trips.id"), primary_key=True)
+    lat: Mapped[float]
+    lng: Mapped[float]
+    # In metres per second; NULL if unknown.
+    speed: Mapped[float | None]
+    at: Mapped[dt.datetime]
 
 
 class Rider(TenantModel):

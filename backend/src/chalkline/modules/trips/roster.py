@@ -11,7 +11,7 @@ from chalkline.modules.bus_routes.models import Route, Stop
 from chalkline.modules.classes.models import SchoolClass
 from chalkline.modules.students.models import Student
 from chalkline.modules.trips.models import Rider, Trip, TripEvent, TripEventKind, TripStatus
-from chalkline.modules.trips.schemas import RouteRosterResponse, TripRosterResponse
+from chalkline.modules.trips.schemas import RiderResponse, RouteRosterResponse, TripRosterResponse
 from chalkline.modules.trips.transitions import RiderState, get_rider_state
 
 SELECT_STUDENTS = (
@@ -55,13 +55,18 @@ SELECT_TRIP_EVENTS = select(TripEvent.id, TripEvent.student_id, TripEvent.kind, 
 )
 
 
-def get_trip_roster(trip: Trip) -> TripRosterResponse:
-    """Return the riders fixed at Start and, until `trip` ends, its route's other students."""
-    parameters = {
+def create_roster_parameters(trip: Trip) -> dict[str, object]:
+    """Return the bind parameters of `TRIP_MEMBERS` and of the `SELECT_TRIP_*` statements."""
+    return {
         "trip_id": trip.id,
         "route_id": trip.route_id,
         "includes_unlisted_students": trip.status is not TripStatus.ENDED,
     }
+
+
+def get_trip_roster(trip: Trip) -> TripRosterResponse:
+    """Return the riders fixed at Start and, until `trip` ends, its route's other students."""
+    parameters = create_roster_parameters(trip)
     return TripRosterResponse.model_validate(
         {
             "trip": trip,
@@ -97,14 +102,14 @@ def list_route_rosters(routes: Sequence[Route], *, driver_id: UUID) -> list[Rout
     ]
 
 
-def list_boarded_names(trip: Trip) -> list[str]:
-    """Return the full names of the riders whose state is BOARDED, in alphabetical order."""
+def list_riders_by_state(trip: Trip, *states: RiderState) -> list[RiderResponse]:
+    """Return the riders whose state is one of `states`, in alphabetical order."""
     roster = get_trip_roster(trip)
     kinds_by_student_id: defaultdict[UUID, list[TripEventKind]] = defaultdict(list)
     for event in roster.events:
         kinds_by_student_id[event.student_id].append(event.kind)
     return [
-        rider.full_name
+        rider
         for rider in roster.riders
-        if get_rider_state(kinds_by_student_id[rider.student_id]) is RiderState.BOARDED
+        if get_rider_state(kinds_by_student_id[rider.student_id]) in states
     ]

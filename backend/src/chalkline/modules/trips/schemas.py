@@ -1,12 +1,14 @@
 import datetime as dt
-from typing import Self
+from typing import Annotated, Self
 from uuid import UUID
 
 from pydantic import Field, model_validator
 
 from chalkline.common.clock import get_current_time
+from chalkline.common.pagination import PageQuery, PageResponse
 from chalkline.common.schemas import (
     ActionTime,
+    CalendarDate,
     Latitude,
     Longitude,
     PathSchema,
@@ -16,13 +18,43 @@ from chalkline.common.schemas import (
 from chalkline.modules.bus_routes.schemas import StopResponse
 from chalkline.modules.trips.models import TripDirection, TripEventKind, TripStatus
 
+Speed = Annotated[float, Field(ge=0, le=1000, description="In metres per second.")]
+
 
 class TripPath(PathSchema):
     trip_id: UUID
 
 
+class TripQuery(PageQuery):
+    date: CalendarDate
+
+
 class StartTripRequest(RequestSchema):
     started_at: ActionTime = Field(default_factory=get_current_time)
+    is_location_enabled: bool = True
+
+
+class LocationStatusRequest(RequestSchema):
+    is_location_enabled: bool
+
+
+class BusPositionRequest(RequestSchema):
+    trip_id: UUID
+    lat: Latitude
+    lng: Longitude
+    speed: Speed | None = None
+    at: ActionTime
+
+    @model_validator(mode="after")
+    def validate_coordinates(self) -> Self:
+        if self.lat == 0 and self.lng == 0:
+            raise ValueError("lat and lng are both 0, which a receiver without a fix reports.")
+        return self
+
+
+class ReportDelayRequest(RequestSchema):
+    minutes: int = Field(ge=5, le=120)
+    at: ActionTime = Field(default_factory=get_current_time)
 
 
 class EndTripRequest(RequestSchema):
@@ -62,6 +94,7 @@ class TripResponse(Schema):
     started_at: dt.datetime | None
     started_by: UUID | None
     ended_at: dt.datetime | None
+    is_location_enabled: bool
 
 
 class RiderResponse(Schema):
@@ -103,3 +136,69 @@ class DriverScheduleResponse(Schema):
     routes: list[RouteRosterResponse] = Field(
         description="The routes of `trips`. A planned trip has its route's roster."
     )
+    contact_admin_id: UUID | None = Field(
+        description="The admin to message from Route Today; null if there is no other admin."
+    )
+
+
+class RiderGuardianResponse(Schema):
+    student_id: UUID
+    guardian_id: UUID
+    name: str
+
+
+class TripGuardiansResponse(Schema):
+    guardians: list[RiderGuardianResponse] = Field(description="Once per student, by name.")
+
+
+class DelayReportResponse(Schema):
+    guardian_count: int
+
+
+class BusPositionResponse(Schema):
+    trip_id: UUID
+    lat: float
+    lng: float
+    speed: Speed | None
+    at: dt.datetime
+
+
+class RiderCounts(Schema):
+    """The number of riders in each state."""
+
+    boarded: int = 0
+    dropped: int = 0
+    absent: int = 0
+
+
+class TripSummaryResponse(TripResponse):
+    route_name: str
+    started_by_name: str | None
+    counts: RiderCounts
+    position: BusPositionResponse | None = Field(
+        description="Null unless the trip is active, has location enabled and has sent one."
+    )
+
+
+class TripPage(PageResponse[TripSummaryResponse]):
+    pass
+
+
+class TripHistoryEntry(Schema):
+    kind: TripEventKind
+    at: dt.datetime
+    voided_at: dt.datetime | None
+    full_name: str
+    stop_name: str | None
+    recorded_by: UUID
+    recorded_by_name: str
+
+
+class TripDetailsResponse(TripSummaryResponse):
+    ended_by_name: str | None
+    history: list[TripHistoryEntry] = Field(description="Every event, voided or not, by `at`.")
+
+
+class TripChangeEvent(Schema):
+    trip_id: UUID
+    actor_id: UUID
