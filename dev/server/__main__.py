@@ -20,6 +20,7 @@ from dev.server.parent.commands import run_parent_command
 from dev.server.seed.accounts import DEMO_SCHOOL, EMPTY_SCHOOL
 from dev.server.seed.schools import create_demo_school, create_empty_school
 from dev.server.settings import BACKEND_DIRECTORY, create_dev_settings, get_database_url
+from dev.server.simulator.commands import simulate_buses
 
 
 @click.group()
@@ -87,4 +88,5 @@ def _open_listener(host: str, port: int) -> socket.socket:
 
 
 main.add_command(run_parent_command)
+main.add_command(simulate_buses)
 main()

@@ -2,7 +2,7 @@
 
 from dataclasses import dataclass, field
 
-from chalkline.modules.bus_routes.models import Route
+from chalkline.modules.bus_routes.models import Route, Stop
 from chalkline.modules.classes.models import SchoolClass
 from chalkline.modules.schools.models import School
 from chalkline.modules.students.models import Guardian, Student
@@ -18,5 +18,7 @@ class DemoSchool:
     classes: dict[str, SchoolClass] = field(default_factory=dict)
     students: dict[str, Student] = field(default_factory=dict)
     routes: dict[str, Route] = field(default_factory=dict)
+    # Each route's stops are in morning order.
+    stops: list[Stop] = field(default_factory=list)
     # Keyed by the name of their student.
     guardians: dict[str, list[Guardian]] = field(default_factory=dict)

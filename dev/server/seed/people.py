@@ -21,6 +21,7 @@ OTHER_STAFF = {
     "Dina Haddad": Role.DRIVER,
     "Marek Kowal": Role.DRIVER,
     "Joy Mensah": Role.DRIVER,
+    "Victor Adler": Role.DRIVER,
 }
 HOMEROOM_USERNAMES = {
     "3A": "carmen.silva",

@@ -12,6 +12,7 @@ DRIVER_USERNAMES = {
     "Hill Road": "dina.haddad",
     "Riverside": "marek.kowal",
     "Old Town": "joy.mensah",
+    "Canal Side": "victor.adler",
 }
 STOPS = {
     "North Loop": [
@@ -35,6 +36,11 @@ STOPS = {
         ("Library Corner", 51.4641, -2.5660),
         ("Tannery Row", 51.4683, -2.5742),
     ],
+    "Canal Side": [
+        ("Lock Keeper’s Cottage", 51.4893, -2.5602),
+        ("Wharf Road", 51.4826, -2.5668),
+        ("Iron Bridge", 51.4757, -2.5759),
+    ],
 }
 STOP_NOTES = {
     "Mill Lane": "Pull in after the post box. The lay-by floods in heavy rain.",
@@ -55,7 +61,7 @@ def seed_transport(demo: DemoSchool) -> None:
     session.add_all(demo.routes.values())
     session.flush()
 
-    stops = [
+    demo.stops = [
         Stop(
             route_id=route.id,
             name=name,
@@ -67,16 +73,16 @@ def seed_transport(demo: DemoSchool) -> None:
         for route in demo.routes.values()
         for index, (name, lat, lng) in enumerate(STOPS[route.name])
     ]
-    session.add_all(stops)
+    session.add_all(demo.stops)
     session.flush()
-    _assign_riders(demo, stops)
+    _assign_riders(demo)
 
 
-def _assign_riders(demo: DemoSchool, stops: list[Stop]) -> None:
+def _assign_riders(demo: DemoSchool) -> None:
     reserved_names = {name for names in NAMED_RIDERS.values() for name in names}
     available_names = [name for name in demo.students if name not in reserved_names]
     Random(2).shuffle(available_names)
-    for stop in stops:
+    for stop in demo.stops:
         names = NAMED_RIDERS.get(stop.name, [])
         for name in names + [available_names.pop() for _ in range(RIDERS_PER_STOP - len(names))]:
             student = demo.students[name]
