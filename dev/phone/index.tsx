@@ -1,5 +1,5 @@
 import { DemoAccountPicker, FakeBilling } from '@chalkline/dev-fakes';
-import { AppRoot } from '@chalkline/staff-app/AppRoot';
+import { AppRoot, registerLocationTask } from '@chalkline/staff-app/AppRoot';
 import { nativeAdapters } from '@chalkline/staff-app/native-adapters';
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
@@ -9,6 +9,7 @@ const [metroHost] = (Constants.expoConfig?.hostUri ?? 'localhost').split(':');
 const apiUrl = `http://${metroHost}:${process.env.EXPO_PUBLIC_API_PORT}`;
 const adapters = { ...nativeAdapters, billing: new FakeBilling() };
 
+registerLocationTask(apiUrl, adapters);
 registerRootComponent(() => (
   <AppRoot apiUrl={apiUrl} adapters={adapters} signInFooter={<DemoAccountPicker />} />
 ));

@@ -1,11 +1,13 @@
 import '@expo/metro-runtime';
 
 import { createFakeAdapters, DemoAccountPicker } from '@chalkline/dev-fakes';
-import { AppRoot } from '@chalkline/staff-app/AppRoot';
+import { AppRoot, registerLocationTask } from '@chalkline/staff-app/AppRoot';
 import { registerRootComponent } from 'expo';
 
 import { browserAudio } from './browser-audio';
 import { browserFiles } from './browser-files';
+
+const FIX_INTERVAL_MS = 1_000;
 
 // The browser tests pass the port of their own server, whose schools have no fixed codes.
 const testApiPort = new URLSearchParams(window.location.search).get('apiPort');
@@ -17,7 +19,9 @@ adapters.links.openBrowser = async (url) => void window.open(url, '_blank', 'noo
 Object.assign(window, { adapters });
 window.addEventListener('online', () => adapters.network.setConnected(true));
 window.addEventListener('offline', () => adapters.network.setConnected(false));
+setInterval(() => void adapters.location.emitFix(), FIX_INTERVAL_MS);
 
+registerLocationTask(apiUrl, adapters);
 registerRootComponent(() => (
   <AppRoot
     apiUrl={apiUrl}

@@ -1,5 +1,5 @@
 import { createFakeAdapters } from '@chalkline/dev-fakes';
-import { AppRoot } from '@chalkline/staff-app/AppRoot';
+import { AppRoot, registerLocationTask } from '@chalkline/staff-app/AppRoot';
 import { afterEach, expect } from '@jest/globals';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, render, screen, waitFor } from '@testing-library/react-native';
@@ -19,7 +19,9 @@ export async function launchApp() {
   const adapters = createFakeAdapters();
   const proxy = new NetworkProxy();
   proxies.push(proxy);
-  const element = <AppRoot apiUrl={await proxy.start()} adapters={adapters} />;
+  const apiUrl = await proxy.start();
+  const element = <AppRoot apiUrl={apiUrl} adapters={adapters} />;
+  registerLocationTask(apiUrl, adapters);
   render(element);
 
   return {

@@ -14,6 +14,8 @@ import { ApiClientGate } from './components/ApiClientGate';
 import { ErrorBoundary } from './components/ErrorBoundary';
 import { RootNavigator } from './navigation/RootNavigator';
 
+export { registerLocationTask } from './location-task';
+
 void SplashScreen.preventAutoHideAsync();
 
 interface AppRootProps {

@@ -5,13 +5,14 @@ import { act, render, screen } from '@testing-library/react-native';
 
 import { createAccount, storeSignIn } from '../../../packages/api-client/test/accounts';
 import { MOCK_SERVER_URL } from '../../../packages/api-client/test/mock-server';
-import { AppRoot } from '../src/AppRoot';
+import { AppRoot, registerLocationTask } from '../src/AppRoot';
 import { navigationRef } from '../src/navigation/navigation-ref';
 
 export { mockServer } from '../../../packages/api-client/test/mock-server';
 
 /** Renders the whole app against `mockServer`. */
 export function renderApp(adapters = createFakeAdapters()) {
+  registerLocationTask(MOCK_SERVER_URL, adapters);
   render(<AppRoot apiUrl={MOCK_SERVER_URL} adapters={adapters} />);
   return adapters;
 }

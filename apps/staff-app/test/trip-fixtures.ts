@@ -1,3 +1,5 @@
+import { mockServer } from '../../../packages/api-client/test/mock-server';
+
 export const MORNING_TRIP = {
   id: 'trip-am',
   routeId: 'route-1',
@@ -7,6 +9,7 @@ export const MORNING_TRIP = {
   startedAt: null,
   startedBy: null,
   endedAt: null,
+  isLocationEnabled: true,
 };
 export const AFTERNOON_TRIP = { ...MORNING_TRIP, id: 'trip-pm', direction: 'pm' };
 export const ACTIVE_TRIP = { ...MORNING_TRIP, status: 'active', startedAt: '2027-01-12T07:32:00Z' };
@@ -23,3 +26,10 @@ export const ROUTE = {
     transportNote: '',
   })),
 };
+
+/** Makes `trip` the signed-in driver's morning trip. */
+export function mockDriverTrip(trip: object) {
+  const schedule = { trips: [trip, AFTERNOON_TRIP], routes: [ROUTE], contactAdminId: 'admin-1' };
+  mockServer.respond('GET /driver/schedule', schedule);
+  mockServer.respond('GET /trips/trip-am/roster', { ...ROUTE, trip, events: [] });
+}

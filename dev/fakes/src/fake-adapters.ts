@@ -38,5 +38,6 @@ export function createFakeAdapters(): FakeAdapters {
     openSettings: async () => console.info('A phone would open its settings now.'),
     DateTimePicker: FakeDateTimePicker,
     Pager: FakePager,
+    KeepAwake: () => null,
   };
 }

@@ -14,7 +14,7 @@ export type { PagedQueryState, QueryState } from './cache/query-state';
 export { getCurrentTimestamp, parseSchoolTimestamp, type SchoolTime } from './clock/clock';
 export * from './clock/clock.hooks';
 export { createUuid, resolveUrl } from './config';
-export type { FileStore, KeyValueStorage, LocalFile, TokenStore } from './config';
+export type { ApiConfig, FileStore, KeyValueStorage, LocalFile, TokenStore } from './config';
 export type * from './generated/types.gen';
 export { getErrorBody, getErrorStatus, isRecordUnavailable } from './http/errors';
 export { reportAppState, reportNetworkState, startApiClient, useLifecycleStore } from './lifecycle';

@@ -51,6 +51,17 @@ export function startApiClient(config: ApiConfig): () => void {
     });
 }
 
+/** Restores the stored sign-in for a background task, unless `startApiClient` has done so. */
+export function prepareBackgroundRequests(config: ApiConfig): Promise<void> {
+  runTransition(async () => {
+    if (!useLifecycleStore.getState().isRestored) {
+      configureHttpClient(config);
+      await restoreAuthState();
+    }
+  });
+  return lastTransition;
+}
+
 /** Reports the phone's network state. A repeated `true` is a cue to retry at once. */
 export function reportNetworkState(hasNetwork: boolean): void {
   useConnectivityStore.setState({ hasNetwork });

@@ -41,6 +41,8 @@ export interface Adapters {
   openSettings(): Promise<void>;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   Pager: ComponentType<PagerProps>;
+  /** Keeps the screen on for as long as it is rendered. */
+  KeepAwake: ComponentType;
 }
 
 export const AdaptersContext = createContext<Adapters | null>(null);

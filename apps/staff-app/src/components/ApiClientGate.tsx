@@ -4,27 +4,25 @@ import {
   startApiClient,
   useLifecycleStore,
 } from '@chalkline/api-client';
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { getRandomBytes } from 'expo-crypto';
 import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { AppState } from 'react-native';
-import { v4 as uuidv4 } from 'uuid';
 
 import { useAdapters } from '../adapters';
+import { createApiConfig } from '../api-config';
 
 /** Runs the API client, and renders `children` once it has restored its stored state. */
 export function ApiClientGate({
   apiUrl,
   children,
 }: PropsWithChildren<{ apiUrl: string }>): ReactNode {
-  const { tokenStore, network, files: fileStore } = useAdapters();
+  const { tokenStore, network, files } = useAdapters();
   const isRestored = useLifecycleStore((state) => state.isRestored);
   const error = useLifecycleStore((state) => state.error);
 
-  useEffect(() => {
-    const baseUrl = apiUrl.replace(/\/$/, '');
-    return startApiClient({ baseUrl, storage: AsyncStorage, tokenStore, fileStore, createUuid });
-  }, [apiUrl, tokenStore, fileStore]);
+  useEffect(
+    () => startApiClient(createApiConfig(apiUrl, { tokenStore, files })),
+    [apiUrl, tokenStore, files],
+  );
 
   useEffect(() => {
     void network.checkConnection().then(reportNetworkState);
@@ -45,9 +43,4 @@ export function ApiClientGate({
     throw error;
   }
   return isRestored && children;
-}
-
-function createUuid(): string {
-  // Hermes has no global `crypto`, which uuid would use by default.
-  return uuidv4({ random: getRandomBytes(16) });
 }

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { ActiveTripBanner } from './ActiveTripBanner';
 import { ConnectionBanner } from './ConnectionBanner';
 
 export interface ScreenProps extends PropsWithChildren {
@@ -19,7 +20,7 @@ export interface ScreenProps extends PropsWithChildren {
   resizesForKeyboard?: boolean;
 }
 
-/** The frame of every signed-in screen: safe areas, header, connection banner and footer. */
+/** The frame of every signed-in screen: safe areas, header, banners and footer. */
 export function Screen({
   title,
   subtitle,
@@ -61,6 +62,7 @@ export function Screen({
           {actions && <Row gap="sm">{actions}</Row>}
         </Row>
         <ConnectionBanner />
+        <ActiveTripBanner />
       </Stack>
       <View style={styles.screen}>{children}</View>
       {footer && (

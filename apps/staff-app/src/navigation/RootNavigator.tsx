@@ -10,6 +10,7 @@ import { SignInScreen } from '../features/account/SignInScreen';
 import { TemporaryPasswordScreen } from '../features/account/TemporaryPasswordScreen';
 import { Tour } from '../features/tour/Tour';
 import { useSignedOutCleanup } from '../features/notices/use-notifications';
+import { useSharingStop } from '../features/trips/location/LocationSharing';
 import { useIncomingLinks } from './deep-links';
 import { navigationRef } from './navigation-ref';
 import { SignedInStack } from './SignedInStack';
@@ -25,6 +26,7 @@ export function RootNavigator({ signInFooter }: RootNavigatorProps): ReactNode {
   useEffect(() => SplashScreen.hide(), []);
   useIncomingLinks();
   useSignedOutCleanup(account === null);
+  useSharingStop(account === null);
 
   return (
     <AccountContext value={account}>

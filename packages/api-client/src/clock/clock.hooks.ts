@@ -2,7 +2,12 @@ import { focusManager } from '@tanstack/react-query';
 import { useCallback, useMemo, useSyncExternalStore } from 'react';
 
 import { useAccount } from '../auth/auth.hooks';
-import { convertToSchoolTime, getCurrentTimestamp, type SchoolTime } from './clock';
+import {
+  convertToSchoolTime,
+  convertToServerTimeMs,
+  getCurrentTimestamp,
+  type SchoolTime,
+} from './clock';
 
 const POLL_INTERVAL_MS = 5_000;
 
@@ -24,6 +29,15 @@ export function useSchoolTime(): SchoolTime {
 
 export function useIsSchoolDay(): boolean {
   return useAccount().school.schoolWeekdays.includes(useSchoolTime().weekday);
+}
+
+/** Returns the server's time, rounded down to `POLL_INTERVAL_MS`, and re-renders as it changes. */
+export function useServerTimeMs(): number {
+  return useSyncExternalStore(subscribeToClock, getRoundedTimeMs);
+}
+
+function getRoundedTimeMs(): number {
+  return Math.floor(convertToServerTimeMs(Date.now()) / POLL_INTERVAL_MS) * POLL_INTERVAL_MS;
 }
 
 function getCurrentMinute(): string {

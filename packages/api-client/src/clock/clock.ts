@@ -12,7 +12,11 @@ export interface SchoolTime {
 
 /** Returns the current time in ISO 8601, corrected to the server's clock. */
 export function getCurrentTimestamp(): string {
-  return new Date(Date.now() + useAuthStore.getState().clockOffsetMs).toISOString();
+  return new Date(convertToServerTimeMs(Date.now())).toISOString();
+}
+
+export function convertToServerTimeMs(phoneTimeMs: number): number {
+  return phoneTimeMs + useAuthStore.getState().clockOffsetMs;
 }
 
 /** Reads a scheduled time, which the server sends as the school's local time. */

@@ -62,11 +62,12 @@ export class SocketClient {
   async sendEvent<Name extends keyof ClientEvents>(
     name: Name,
     payload: ClientEvents[Name],
+    timeoutMs = REQUEST_TIMEOUT_MS,
   ): Promise<ClientEventResults[Name]> {
     // socket.io's own types cannot relate a generic event name to its payload.
     const socket: Socket = this.socket;
     const acknowledgement: { result: ClientEventResults[Name] } | EventFailure = await socket
-      .timeout(REQUEST_TIMEOUT_MS)
+      .timeout(timeoutMs)
       .emitWithAck<string>(name, payload);
     if ('error' in acknowledgement) {
       throw new SocketEventError(name, acknowledgement);

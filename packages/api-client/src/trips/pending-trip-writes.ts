@@ -12,6 +12,7 @@ import {
   endTripWrite,
   recordTripEventWrite,
   resumeTripWrite,
+  setLocationStatusWrite,
   startTripWrite,
   undoTripEventWrite,
 } from './trips.writes';
@@ -34,7 +35,11 @@ export function applyWritesToTrip(
 
 function applyWriteToTrip(trip: TripResponse, write: QueuedWrite): TripResponse {
   if (trip.status === 'planned' && targetsTrip(write, startTripWrite, trip)) {
-    return { ...trip, status: 'active', startedAt: write.createdAt };
+    const { isLocationEnabled = true } = write.variables.body;
+    return { ...trip, status: 'active', startedAt: write.createdAt, isLocationEnabled };
+  }
+  if (targetsTrip(write, setLocationStatusWrite, trip)) {
+    return { ...trip, ...write.variables.body };
   }
   if (trip.status === 'active' && targetsTrip(write, endTripWrite, trip)) {
     return { ...trip, status: 'ended', endedAt: write.createdAt };

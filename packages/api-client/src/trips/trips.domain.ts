@@ -6,11 +6,24 @@ import {
   getRiderAbsencesOptions,
   getTripRosterOptions,
 } from '../generated/@tanstack/react-query.gen';
+import { restoreSharedTrip, useSharingStore } from './position-sharing';
+import { subscribeToTripUpdates } from './trip-updates';
 import * as writes from './trips.writes';
 
 export const tripsDomain: Domain = {
   writes: Object.values(writes),
-  persistedOperations: ['getDriverSchedule', 'getTripRoster', 'getRiderAbsences'],
+  persistedOperations: [
+    'getDriverSchedule',
+    'getTripRoster',
+    'getRiderAbsences',
+    'getTripGuardians',
+  ],
+  subscribeToEvents: subscribeToTripUpdates,
+
+  async startSession() {
+    await restoreSharedTrip();
+    return () => useSharingStore.setState(useSharingStore.getInitialState());
+  },
 
   async prefetchQueries({ user, school }) {
     if (!user.roles.includes('driver')) {

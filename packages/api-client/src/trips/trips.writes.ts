@@ -35,6 +35,19 @@ export const resumeTripWrite = defineWrite({
   updateCache: (trip) => cacheTrip(trip),
 });
 
+export const setLocationStatusWrite = defineWrite({
+  operationId: 'setLocationStatus',
+  sendRequest: (variables: WriteVariables<api.SetLocationStatusData>, options) =>
+    api.setLocationStatus({ ...variables, ...options }),
+  updateCache: (trip) => cacheTrip(trip),
+});
+
+export const reportTripDelayWrite = defineWrite({
+  operationId: 'reportTripDelay',
+  sendRequest: (variables: WriteVariables<api.ReportTripDelayData>, options) =>
+    api.reportTripDelay({ ...variables, ...options }),
+});
+
 export const recordTripEventWrite = defineWrite({
   operationId: 'recordTripEvent',
   sendRequest: ({ path, body }: EventVariables, options) =>

@@ -7,6 +7,7 @@ import { describeRecording, nativeFiles } from './files';
 import { nativeLinks } from './links';
 import { nativeLocation } from './location';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
+import { NativeKeepAwake } from './NativeKeepAwake';
 import { nativeMap } from './NativeMap';
 import { NativePager } from './NativePager';
 import { nativeNetwork } from './network';
@@ -28,4 +29,5 @@ export const nativeAdapters: Adapters = {
   openSettings: () => Linking.openSettings(),
   DateTimePicker: NativeDateTimePicker,
   Pager: NativePager,
+  KeepAwake: NativeKeepAwake,
 };

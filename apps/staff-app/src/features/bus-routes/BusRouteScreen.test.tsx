@@ -54,7 +54,7 @@ test('a tap on the map sets the coordinates', async () => {
 
 test('a denied location permission points to Settings', async () => {
   const { location } = await openRoute();
-  location.isPermissionGranted = false;
+  location.access = 'denied';
   await pressButton('Add a stop');
 
   await pressButton('Use my location');

@@ -14,6 +14,7 @@ import { NoticeBell } from '../notices/NoticeBell';
 import { ApprovalsHomeCard, RemindersHomeCard } from '../reminders/ReminderHomeCards';
 import { SafetyAlertCards } from '../safety-alerts/SafetyAlertCards';
 import { TimetableHomeCard } from '../timetable/TimetableHomeCard';
+import { LiveBusesHomeCard } from '../trips/live/LiveBusesHomeCard';
 import { RouteHomeCard } from '../trips/RouteHomeCard';
 import { formatGreeting } from './greeting';
 import { HomeCards } from './HomeCards';
@@ -49,6 +50,7 @@ export function HomeScreen(): ReactNode {
           <SafetyAlertCards />
           <TimetableHomeCard />
           {isDriver && <RouteHomeCard />}
+          {isAdmin && <LiveBusesHomeCard />}
           {canReadStudents && <AttendanceHomeCard />}
           {hasDuties && <DutiesHomeCard />}
           {isAdmin && <ApprovalsHomeCard />}

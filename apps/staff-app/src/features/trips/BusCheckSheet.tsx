@@ -7,16 +7,27 @@ import { formatCount } from '../../formatting/counts';
 
 interface BusCheckSheetProps {
   unmarkedStatuses: readonly RiderStatus[];
+  /** True for a user who is not on the bus. */
+  isRemote: boolean;
   onEnd(): void;
   onClose(): void;
 }
 
 /** Lists the unmarked students and asks the driver to confirm that the bus is empty. */
-export function BusCheckSheet({ unmarkedStatuses, onEnd, onClose }: BusCheckSheetProps): ReactNode {
+export function BusCheckSheet({
+  unmarkedStatuses,
+  isRemote,
+  onEnd,
+  onClose,
+}: BusCheckSheetProps): ReactNode {
   return (
     <Sheet
       title="Check the bus"
-      message="Walk to the back and look on and under every seat."
+      message={
+        isRemote
+          ? 'Ask the driver to look on and under every seat.'
+          : 'Walk to the back and look on and under every seat.'
+      }
       icon={SeatIcon}
       hue="transport"
       onDismiss={onClose}

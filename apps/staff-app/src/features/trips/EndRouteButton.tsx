@@ -11,12 +11,19 @@ import type { TripActions } from './use-trip-actions';
 
 interface EndRouteButtonProps {
   statuses: readonly RiderStatus[];
+  /** True for a user who is not on the bus. */
+  isRemote?: boolean;
   onMark: TripActions['markRider'];
   onEnd(): void;
 }
 
 /** Opens the block while a student may be on board, and the bus check once nobody is. */
-export function EndRouteButton({ statuses, onMark, onEnd }: EndRouteButtonProps): ReactNode {
+export function EndRouteButton({
+  statuses,
+  isRemote = false,
+  onMark,
+  onEnd,
+}: EndRouteButtonProps): ReactNode {
   const navigation = useNavigation();
   const [isOpen, setIsOpen] = useState(false);
   const closeSheet = (): void => setIsOpen(false);
@@ -45,6 +52,7 @@ export function EndRouteButton({ statuses, onMark, onEnd }: EndRouteButtonProps)
       )}
       {isOpen && !isBlocked && (
         <BusCheckSheet
+          isRemote={isRemote}
           unmarkedStatuses={filterByState(statuses, 'unmarked')}
           onClose={closeSheet}
           onEnd={() => {

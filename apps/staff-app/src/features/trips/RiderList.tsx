@@ -1,4 +1,4 @@
-import { refetchActiveQueries, type TripStatus } from '@chalkline/api-client';
+import { refetchActiveQueries, type TripResponse } from '@chalkline/api-client';
 import type { RiderStatus } from '@chalkline/api-client/trips';
 import { spacing, Stack } from '@chalkline/ui';
 import type { ReactNode } from 'react';
@@ -18,8 +18,10 @@ interface ListItem {
 
 interface RiderListProps {
   sections: readonly TripSection[];
-  tripStatus: TripStatus;
-  absentRiderIds: readonly string[] | undefined;
+  trip: TripResponse;
+  /** Shows each rider's mark without the controls that change it. */
+  isReadOnly: boolean;
+  absentRiderIds?: readonly string[];
   actions: TripActions;
   header: ReactNode;
   footer: ReactNode;
@@ -28,13 +30,15 @@ interface RiderListProps {
 /** The sections of a trip as one virtualised list. */
 export function RiderList({
   sections,
-  tripStatus,
+  trip,
+  isReadOnly,
   absentRiderIds = [],
   actions,
   header,
   footer,
 }: RiderListProps): ReactNode {
-  const currentSection = tripStatus === 'ended' ? undefined : sections.find(hasRemainingMarks);
+  const writableMode = trip.status === 'active' ? 'controls' : 'name';
+  const currentSection = trip.status === 'ended' ? undefined : sections.find(hasRemainingMarks);
   const items = sections.flatMap((section): ListItem[] => [
     { section },
     ...section.statuses.map((status) => ({ section, status })),
@@ -49,7 +53,7 @@ export function RiderList({
         status ? (
           <RiderRow
             status={status}
-            tripStatus={tripStatus}
+            mode={isReadOnly ? 'mark' : writableMode}
             mainKind={section.purpose === 'board' ? 'boarded' : 'dropped'}
             isAbsentFromSchool={absentRiderIds.includes(status.rider.studentId)}
             isLast={status === section.statuses.at(-1)}
@@ -57,6 +61,7 @@ export function RiderList({
           />
         ) : (
           <SectionHeader
+            tripId={trip.id}
             section={section}
             isCurrent={section === currentSection}
             onMark={actions.markRider}

@@ -1,4 +1,4 @@
-import type { TripEventKind, TripStatus } from '@chalkline/api-client';
+import type { TripEventKind } from '@chalkline/api-client';
 import type { RiderStatus } from '@chalkline/api-client/trips';
 import { Banner, Button, GroupItem, Pill, Row, spacing, Stack, Text } from '@chalkline/ui';
 import { useNavigation } from '@react-navigation/native';
@@ -17,7 +17,8 @@ const MIN_SINGLE_LINE_WIDTH = 360;
 
 interface RiderRowProps {
   status: RiderStatus;
-  tripStatus: TripStatus;
+  /** What the row shows: only the student, their mark too, or the controls that change it. */
+  mode: 'name' | 'mark' | 'controls';
   mainKind: TripEventKind;
   isAbsentFromSchool: boolean;
   isLast: boolean;
@@ -27,7 +28,7 @@ interface RiderRowProps {
 /** One student with their mark. Props are compared by value, so a mark re-renders no other row. */
 export const RiderRow = memo(function RiderRow({
   status,
-  tripStatus,
+  mode,
   mainKind,
   isAbsentFromSchool,
   isLast,
@@ -36,9 +37,9 @@ export const RiderRow = memo(function RiderRow({
   const { rider, latestEvent, rejectedKinds } = status;
   const navigation = useNavigation();
   const { width, fontScale } = useWindowDimensions();
-  const isActive = tripStatus === 'active';
-  const isStacked = isActive && width / fontScale < MIN_SINGLE_LINE_WIDTH;
-  const controls = isActive && (
+  const hasControls = mode === 'controls';
+  const isStacked = hasControls && width / fontScale < MIN_SINGLE_LINE_WIDTH;
+  const controls = hasControls && (
     <MarkControls
       status={status}
       mainKind={mainKind}
@@ -58,11 +59,11 @@ export const RiderRow = memo(function RiderRow({
                 Not in school today
               </Text>
             )}
-            <Row gap="xs" style={isActive && styles.detailLine}>
+            <Row gap="xs" style={hasControls && styles.detailLine}>
               <Text variant="detail" style={styles.detail}>
                 {joinDetails(rider.className, rider.transportNote)}
               </Text>
-              {isActive && latestEvent && (
+              {hasControls && latestEvent && (
                 <Button
                   label="Undo"
                   accessibilityLabel={`Undo ${latestEvent.kind} for ${rider.fullName}`}
@@ -75,7 +76,7 @@ export const RiderRow = memo(function RiderRow({
             </Row>
           </Stack>
           {!isStacked && controls}
-          {tripStatus === 'ended' &&
+          {mode === 'mark' &&
             (latestEvent ? (
               <MarkStatus fullName={rider.fullName} event={latestEvent} />
             ) : (

@@ -4,13 +4,8 @@ import { screen } from '@testing-library/react-native';
 
 import { pressButton, pressFirstButton, pressTab } from '../../../test/interactions';
 import { mockServer, renderSignedInApp } from '../../../test/render-app';
-import { ACTIVE_TRIP, AFTERNOON_TRIP, MORNING_TRIP, ROUTE } from '../../../test/trip-fixtures';
+import { ACTIVE_TRIP, mockDriverTrip, MORNING_TRIP } from '../../../test/trip-fixtures';
 import * as markControls from './MarkControls';
-
-function mockTrip(trip) {
-  mockServer.respond('GET /driver/schedule', { trips: [trip, AFTERNOON_TRIP], routes: [ROUTE] });
-  mockServer.respond('GET /trips/trip-am/roster', { ...ROUTE, trip, events: [] });
-}
 
 async function openRoute(options?: object) {
   await renderSignedInApp(['driver'], options);
@@ -18,7 +13,7 @@ async function openRoute(options?: object) {
 }
 
 async function openActiveTrip() {
-  mockTrip(ACTIVE_TRIP);
+  mockDriverTrip(ACTIVE_TRIP);
   await openRoute();
   await screen.findByText('0 on board · 2 to go');
 }
@@ -39,7 +34,7 @@ test('a driver without a route sees the empty state', async () => {
 test('Try again loads a route that failed to load', async () => {
   await openRoute();
   await screen.findByText('Couldn’t load your route');
-  mockTrip(MORNING_TRIP);
+  mockDriverTrip(MORNING_TRIP);
 
   await pressButton('Try again');
 
@@ -47,7 +42,7 @@ test('Try again loads a route that failed to load', async () => {
 });
 
 test('a planned trip lists its students without marks', async () => {
-  mockTrip(MORNING_TRIP);
+  mockDriverTrip(MORNING_TRIP);
 
   await openRoute();
 
@@ -56,7 +51,7 @@ test('a planned trip lists its students without marks', async () => {
 });
 
 test('a trip outside the school days is offered with a note', async () => {
-  mockTrip(MORNING_TRIP);
+  mockDriverTrip(MORNING_TRIP);
 
   await openRoute({ school: { schoolWeekdays: [1] } });
 
@@ -65,7 +60,7 @@ test('a trip outside the school days is offered with a note', async () => {
 });
 
 test('the stop list works without a map', async () => {
-  mockTrip(MORNING_TRIP);
+  mockDriverTrip(MORNING_TRIP);
 
   await openRoute({ adapters: { ...createFakeAdapters(), map: { isAvailable: false } } });
 
@@ -144,7 +139,7 @@ test('a refused Boarded stays on its row and blocks End Route', async () => {
 });
 
 test('an ended trip can be resumed', async () => {
-  mockTrip({ ...ACTIVE_TRIP, status: 'ended', endedAt: '2027-01-12T08:00:00Z' });
+  mockDriverTrip({ ...ACTIVE_TRIP, status: 'ended', endedAt: '2027-01-12T08:00:00Z' });
   await openRoute();
 
   await pressButton('Ended by mistake? Resume');

@@ -1,12 +1,11 @@
 import { useSchoolTime, useSchoolTimeConverter } from '@chalkline/api-client';
 import {
   useAbsentRiderIds,
+  useContactAdminId,
   useDriverTrips,
   useRiderStatuses,
   type DriverTrip,
 } from '@chalkline/api-client/trips';
-import { Button } from '@chalkline/ui';
-import { PlayIcon } from 'phosphor-react-native/src/icons/Play';
 import type { ReactNode } from 'react';
 
 import { QueryContent } from '../../components/QueryContent';
@@ -15,8 +14,11 @@ import { ScrollContent } from '../../components/ScrollContent';
 import { formatLongDate, formatShortDate } from '../../formatting/dates';
 import { joinDetails } from '../../formatting/details';
 import { EndRouteButton } from './EndRouteButton';
+import { StartRouteButton } from './location/StartRouteButton';
 import { NoRouteCard } from './NoRouteCard';
 import { RiderList } from './RiderList';
+import { RunningLateButton } from './RunningLateButton';
+import { StaffChatButton } from './StaffChatButton';
 import { buildTripSections } from './trip-sections';
 import { findActiveTrip } from './trip-selection';
 import { formatTripStatus } from './trip-text';
@@ -33,10 +35,10 @@ export function RouteTodayScreen(): ReactNode {
   const [trip, selectTrip] = useSelectedTrip(trips);
 
   if (trip) {
-    return <TripScreen key={trip.id} trip={trip} trips={trips} onSelectTrip={selectTrip} />;
+    return <DriverTripScreen key={trip.id} trip={trip} trips={trips} onSelectTrip={selectTrip} />;
   }
   return (
-    <Screen title="Route" subtitle={formatLongDate(today)}>
+    <Screen title="Route" subtitle={formatLongDate(today)} actions={<AdminChatButton />}>
       <QueryContent query={query} subject="your route">
         {() => (
           <ScrollContent onRefresh={query.refetch}>
@@ -48,13 +50,19 @@ export function RouteTodayScreen(): ReactNode {
   );
 }
 
-interface TripScreenProps {
+function AdminChatButton(): ReactNode {
+  return (
+    <StaffChatButton userId={useContactAdminId()} accessibilityLabel="Message an administrator" />
+  );
+}
+
+interface DriverTripScreenProps {
   trip: DriverTrip;
   trips: readonly DriverTrip[];
   onSelectTrip(tripId: string): void;
 }
 
-function TripScreen({ trip, trips, onSelectTrip }: TripScreenProps): ReactNode {
+function DriverTripScreen({ trip, trips, onSelectTrip }: DriverTripScreenProps): ReactNode {
   const query = useRiderStatuses(trip);
   const absentRiderIds = useAbsentRiderIds(trip);
   const actions = useTripActions(trip);
@@ -72,16 +80,15 @@ function TripScreen({ trip, trips, onSelectTrip }: TripScreenProps): ReactNode {
     <Screen
       title={trip.route.routeName}
       subtitle={joinDetails(trip.date !== today && formatShortDate(trip.date, today), statusText)}
+      actions={
+        <>
+          {trip.status !== 'ended' && <RunningLateButton trip={trip} />}
+          <AdminChatButton />
+        </>
+      }
       footer={
         trip.status === 'planned' && (
-          <Button
-            label="Start Route"
-            icon={PlayIcon}
-            hue="transport"
-            size="large"
-            isDisabled={!canActivate}
-            onPress={actions.startTrip}
-          />
+          <StartRouteButton isDisabled={!canActivate} onStart={actions.startTrip} />
         )
       }
     >
@@ -93,7 +100,8 @@ function TripScreen({ trip, trips, onSelectTrip }: TripScreenProps): ReactNode {
               // A new list starts at the top, where the first stop or the summary is.
               key={trip.status}
               sections={sections}
-              tripStatus={trip.status}
+              trip={trip}
+              isReadOnly={trip.status === 'ended'}
               absentRiderIds={absentRiderIds}
               actions={actions}
               header={

@@ -5,7 +5,7 @@ import { ArrowCounterClockwiseIcon } from 'phosphor-react-native/src/icons/Arrow
 import { FlagCheckeredIcon } from 'phosphor-react-native/src/icons/FlagCheckered';
 import type { ReactNode } from 'react';
 
-import { filterByState } from './trip-text';
+import { filterByState, formatTimeRange } from './trip-text';
 
 interface TripSummaryProps {
   trip: DriverTrip;
@@ -17,10 +17,7 @@ interface TripSummaryProps {
 /** The outcome of an ended trip. */
 export function TripSummary({ trip, statuses, onResume }: TripSummaryProps): ReactNode {
   const requestConfirmation = useConfirmation();
-  const convertTimestamp = useSchoolTimeConverter();
-  const timeRange = [trip.startedAt, trip.endedAt]
-    .map((timestamp) => timestamp && convertTimestamp(timestamp).time)
-    .join('–');
+  const timeRange = formatTimeRange(trip, useSchoolTimeConverter());
 
   return (
     <Card>

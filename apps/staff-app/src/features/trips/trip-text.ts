@@ -27,6 +27,21 @@ export function formatTripStatus(
   return joinDetails(DIRECTION_LABELS[direction], statusText);
 }
 
+/** Returns "North Loop · Morning". */
+export function formatTripName({ route, direction }: DriverTrip): string {
+  return joinDetails(route.routeName, DIRECTION_LABELS[direction]);
+}
+
+/** Returns "07:32–08:04", or only the start until the trip ends. */
+export function formatTimeRange(
+  { startedAt, endedAt }: TripResponse,
+  convertTimestamp: (timestamp: string) => SchoolTime,
+): string {
+  return [startedAt, endedAt]
+    .flatMap((timestamp) => (timestamp ? convertTimestamp(timestamp).time : []))
+    .join('–');
+}
+
 /** Returns "4 stops · 16 students". */
 export function formatRouteSize({ route }: DriverTrip): string {
   return joinDetails(

@@ -3,6 +3,7 @@ import type { DriverTrip } from '@chalkline/api-client/trips';
 import { useNavigationState, useRoute } from '@react-navigation/native';
 import { useState } from 'react';
 
+import { useScreenParams } from '../../navigation/screen-definition';
 import { getCurrentDirection, selectDefaultTrip } from './trip-selection';
 
 /**
@@ -13,6 +14,8 @@ export function useSelectedTrip(
   trips: readonly DriverTrip[],
 ): [trip: DriverTrip | undefined, selectTrip: (tripId: string) => void] {
   const now = useSchoolTime();
+  const linkedRouteId = useScreenParams<'RouteToday'>()?.id;
+  const linkedTrips = trips.filter(({ routeId }) => routeId === linkedRouteId);
   const routeKey = useRoute().key;
   const isTabSelected = useNavigationState(({ routes, index }) => routes[index]?.key === routeKey);
   const period = `${now.date} ${getCurrentDirection(now.time)}`;
@@ -22,7 +25,9 @@ export function useSelectedTrip(
     setSelection(null);
   }
   return [
-    trips.find(({ id }) => id === selection?.tripId) ?? selectDefaultTrip(trips, now),
+    trips.find(({ id }) => id === selection?.tripId) ??
+      selectDefaultTrip(linkedTrips, now) ??
+      selectDefaultTrip(trips, now),
     (tripId) => setSelection({ tripId, period }),
   ];
 }

@@ -1,4 +1,9 @@
-import type { RiderResponse, TripEventKind, TripEventResponse } from '@chalkline/api-client';
+import type {
+  LocationStatusRequest,
+  RiderResponse,
+  TripEventKind,
+  TripEventResponse,
+} from '@chalkline/api-client';
 import {
   queueTripEnd,
   queueTripEvent,
@@ -12,11 +17,10 @@ import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { useMemo } from 'react';
 
 import { STORAGE_FAILURE_MESSAGE } from '../../components/use-write-action';
-import { joinDetails } from '../../formatting/details';
-import { DIRECTION_LABELS, EVENT_STYLES } from './trip-text';
+import { EVENT_STYLES, formatTripName } from './trip-text';
 
 export interface TripActions {
-  startTrip(): void;
+  startTrip(locationStatus: LocationStatusRequest): void;
   endTrip(): void;
   resumeTrip(): void;
   markRider(rider: RiderResponse, kind: TripEventKind): void;
@@ -24,9 +28,10 @@ export interface TripActions {
 }
 
 /** Returns the driver's actions on `trip`. The result is stable, so that rows can be memoised. */
-export function useTripActions({ id: tripId, route, direction }: DriverTrip): TripActions {
+export function useTripActions(trip: DriverTrip): TripActions {
   const showToast = useToast();
-  const detail = joinDetails(route.routeName, DIRECTION_LABELS[direction]);
+  const tripId = trip.id;
+  const detail = formatTripName(trip);
 
   return useMemo(() => {
     function reportOutcome(storedWrite: Promise<void>): void {
@@ -37,7 +42,8 @@ export function useTripActions({ id: tripId, route, direction }: DriverTrip): Tr
     }
 
     return {
-      startTrip: () => reportOutcome(queueTripStart(tripId, { title: 'Start Route', detail })),
+      startTrip: (locationStatus) =>
+        reportOutcome(queueTripStart(tripId, locationStatus, { title: 'Start Route', detail })),
       endTrip: () => reportOutcome(queueTripEnd(tripId, { title: 'End Route', detail })),
       resumeTrip: () => reportOutcome(queueTripResume(tripId, { title: 'Resume route', detail })),
       markRider: (rider, kind) => {
