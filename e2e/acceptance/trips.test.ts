@@ -1,11 +1,13 @@
 import { expect, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
 
-import { fetchMorningRoster } from '../support/trips';
+import { createUserClient } from '../support/server';
+import { fetchMorningRoster, startMorningTrip } from '../support/trips';
 import {
   launchSignedInApp,
   pressButton,
   pressFirstButton,
+  pressTab,
   signInUser,
   signOutUser,
   waitUntilQueueIsEmpty,
@@ -31,6 +33,11 @@ async function dropAdamAndEndRoute() {
   await screen.findByText('Ended');
 }
 
+async function launchAdminAppWithActiveTrip() {
+  const { schoolCode } = await launchSignedInApp('single-rider', 'grace.okafor');
+  return startMorningTrip(schoolCode);
+}
+
 test('check 2: End Route is blocked and names the student on board', async () => {
   await launchDriverApp();
   await startRouteAndBoardAdam();
@@ -42,7 +49,7 @@ test('check 2: End Route is blocked and names the student on board', async () =>
   expect(screen.queryByRole('button', { name: 'Bus is empty, end route' })).toBeNull();
 });
 
-test('check 3: the trip shows Ended once the student is dropped', async () => {
+test('check 3: the trip shows Ended and Live Buses no longer lists it', async () => {
   const { schoolCode } = await launchDriverApp();
   await startRouteAndBoardAdam();
 
@@ -51,6 +58,59 @@ test('check 3: the trip shows Ended once the student is dropped', async () => {
   await waitUntilQueueIsEmpty();
   expect(screen.getByText('Ended')).toBeVisible();
   expect((await fetchMorningRoster(schoolCode)).trip.status).toBe('ended');
+  await signOutUser();
+  await signInUser('grace.okafor');
+  await pressTab('Buses');
+  expect(await screen.findByText('No buses on the road')).toBeVisible();
+});
+
+test('check 4: a bus without an update for 3 minutes is shown as stale', async () => {
+  const driver = await launchAdminAppWithActiveTrip();
+  await driver.sendPosition({ ageMinutes: 3 });
+
+  await pressTab('Buses');
+
+  const row = await screen.findByRole('button', { name: /updated 3 min ago/ });
+  expect(row).toHaveTextContent(/^North LoopStale/);
+});
+
+test('Live Buses follows a driver’s marks and positions', async () => {
+  const driver = await launchAdminAppWithActiveTrip();
+  await pressTab('Buses');
+  await screen.findByLabelText('Stale: 1');
+
+  await driver.boardFirstRider();
+  await screen.findByText('1 on board · no position yet');
+  await driver.sendPosition({ ageMinutes: 0 });
+
+  expect(await screen.findByLabelText('Live: 1')).toBeVisible();
+  expect(screen.getByLabelText('North Loop on the map')).toBeVisible();
+});
+
+test('a fix on the driver’s phone becomes the trip’s position', async () => {
+  const { adapters, schoolCode } = await launchDriverApp();
+  await startRouteAndBoardAdam();
+  await waitUntilQueueIsEmpty();
+
+  await adapters.location.emitFix({ lat: 24.71, lng: 46.67 });
+
+  const admin = await createUserClient(schoolCode, 'grace.okafor');
+  const [trip] = (await admin.get('/trips/active')).data.items;
+  expect(trip.position).toMatchObject({ lat: 24.71, lng: 46.67 });
+});
+
+test('an admin records the drop and ends a trip whose phone has died', async () => {
+  const driver = await launchAdminAppWithActiveTrip();
+  await driver.boardFirstRider();
+  await pressButton('North Loop');
+  await pressButton('Finish for the driver');
+  await pressButton('Record marks');
+
+  await dropAdamAndEndRoute();
+
+  await pressTab('Timeline');
+  expect(await screen.findByText('By Grace Okafor')).toBeVisible();
+  expect(screen.getByText('Adam Reed · marked by Grace Okafor')).toBeVisible();
 });
 
 test('an offline trip with a restart and a lost response arrives once, in order, with its times', async () => {
