@@ -2,6 +2,7 @@
 
 import mimetypes
 from collections.abc import Iterator, Mapping, Sequence
+from dataclasses import dataclass
 from pathlib import Path
 from typing import Any
 from uuid import uuid4
@@ -16,6 +17,18 @@ JsonObject = dict[str, Any]
 
 class ParentApiError(click.ClickException):
     """A failed request. The command line prints it without a traceback."""
+
+
+@dataclass(frozen=True)
+class LinkedStudent:
+    """A student, and the guardian who acts for them."""
+
+    guardian_id: str
+    student_id: str
+
+    @property
+    def path(self) -> str:
+        return f"/guardians/{self.guardian_id}/students/{self.student_id}"
 
 
 class ParentClient:
@@ -52,10 +65,42 @@ class ParentClient:
     def list_events(self, cursor: int) -> JsonObject:
         return self._send_request("GET", "/events", query={"cursor": str(cursor)})
 
-    def _iterate_items(self, path: str) -> Iterator[JsonObject]:
+    def list_assignments(self, student: LinkedStudent, period: str) -> list[JsonObject]:
+        return list(self._iterate_items(f"{student.path}/assignments", period=period))
+
+    def submit_work(
+        self, student: LinkedStudent, assignment_id: str, text: str, paths: Sequence[Path] = ()
+    ) -> JsonObject:
+        attachments = [self.upload_file(student.guardian_id, path) for path in paths]
+        return self._send_request(
+            "PUT",
+            f"{student.path}/assignments/{assignment_id}/submission",
+            body={"text": text, "attachments": attachments},
+        )
+
+    def list_exams(self, student: LinkedStudent, period: str) -> list[JsonObject]:
+        return list(self._iterate_items(f"{student.path}/exams", period=period))
+
+    def start_attempt(self, student: LinkedStudent, exam_id: str) -> JsonObject:
+        return self._send_request("POST", f"{student.path}/exams/{exam_id}/attempt")
+
+    def save_attempt(
+        self, student: LinkedStudent, exam_id: str, answers: list[JsonObject], *, is_final: bool
+    ) -> JsonObject:
+        body = {"answers": answers, "isFinal": is_final}
+        return self._send_request("PUT", f"{student.path}/exams/{exam_id}/attempt", body=body)
+
+    def list_exam_schedules(self, student: LinkedStudent) -> list[JsonObject]:
+        return list(self._iterate_items(f"{student.path}/exam-schedules"))
+
+    def list_online_classes(self, student: LinkedStudent, period: str) -> list[JsonObject]:
+        return list(self._iterate_items(f"{student.path}/online-classes", period=period))
+
+    def _iterate_items(self, path: str, **filters: str) -> Iterator[JsonObject]:
         cursor: str | None = ""
         while cursor is not None:
-            page = self._send_request("GET", path, query={"cursor": cursor, "limit": "200"})
+            query = {**filters, "cursor": cursor, "limit": "200"}
+            page = self._send_request("GET", path, query=query)
             yield from page["items"]
             cursor = page["nextCursor"]
 

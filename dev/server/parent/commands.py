@@ -2,19 +2,21 @@
 
 import json
 import time
-from collections.abc import Iterable, Sequence
+from collections.abc import Sequence
 from pathlib import Path
 
 import click
 
-from dev.server.parent.client import JsonObject, ParentClient
+from dev.server.parent.arguments import add_file_option, get_item
+from dev.server.parent.client import ParentClient
+from dev.server.parent.coursework_commands import COURSEWORK_COMMANDS
 from dev.server.seed.accounts import DEMO_SCHOOL
 from dev.server.seed.integration import get_demo_secret
 
 POLL_INTERVAL_SECONDS = 1
 
 
-@click.group("parent")
+@click.group("parent", commands=COURSEWORK_COMMANDS)
 @click.option("--port", envvar="API_PORT", default=4000, show_default=True)
 @click.option("--school", "school_code", default=DEMO_SCHOOL.code, show_default=True)
 @click.option("--key", help="A key from the Admin Console. The default is the seeded one.")
@@ -39,9 +41,7 @@ def print_guardians(client: ParentClient) -> None:
 @click.argument("guardian_name")
 @click.argument("staff_name")
 @click.argument("text", default="")
-@click.option(
-    "--file", "paths", multiple=True, type=click.Path(exists=True, dir_okay=False, path_type=Path)
-)
+@add_file_option
 @click.pass_obj
 def send_message(
     client: ParentClient, guardian_name: str, staff_name: str, text: str, paths: Sequence[Path]
@@ -73,11 +73,3 @@ def print_events(client: ParentClient, cursor: int, follow: bool) -> None:
             if not follow:
                 return
             time.sleep(POLL_INTERVAL_SECONDS)
-
-
-def get_item(items: Iterable[JsonObject], field_name: str, value: str) -> JsonObject:
-    """Return the first of `items` whose `field_name` equals `value`, ignoring case."""
-    for item in items:
-        if item[field_name].casefold() == value.casefold():
-            return item
-    raise click.UsageError(f"No available record has {field_name} {value!r}.")

@@ -37,10 +37,14 @@ def synthesize_melody() -> bytes:
     return output.getvalue()
 
 
-@cache
 def draw_consent_form() -> bytes:
+    return draw_document("Museum visit: consent form\n\nStudent:\n\nGuardian:\n\nSignature:")
+
+
+@cache
+def draw_document(text: str) -> bytes:
+    """Return a PDF file with `text` on its only page."""
     page = Image.new("RGB", (595, 842), "white")
-    text = "Museum visit: consent form\n\nStudent:\n\nGuardian:\n\nSignature:"
     ImageDraw.Draw(page).text((60, 80), text, fill="black", font_size=24)
     output = BytesIO()
     page.save(output, "PDF")

@@ -17,6 +17,8 @@ from chalkline.modules.feed.service import list_feed_entries
 from chalkline.modules.integration import access, service
 from chalkline.modules.integration.access import require_integration_key
 from chalkline.modules.integration.schemas import (
+    GUARDIAN_RULE,
+    GUARDIAN_STUDENT_RULE,
     GuardianAttachmentPath,
     GuardianMessageRequest,
     GuardianPath,
@@ -29,7 +31,6 @@ from chalkline.modules.students.contacts import can_message_guardian
 from chalkline.modules.users.schemas import StaffPage
 
 KEY_RULE = "/school/integration-key"
-GUARDIAN_RULE = "/integration/guardians/<uuid:guardian_id>"
 
 blueprint = create_blueprint("integration")
 
@@ -63,7 +64,7 @@ def list_linked_guardians(query: PageQuery) -> LinkedGuardianPage:
     return service.list_guardians(query)
 
 
-@blueprint.get(f"{GUARDIAN_RULE}/students/<uuid:student_id>/contacts", responses={200: StaffPage})
+@blueprint.get(f"{GUARDIAN_STUDENT_RULE}/contacts", responses={200: StaffPage})
 @require_integration_key
 def list_student_contacts(path: GuardianStudentPath, query: PageQuery) -> StaffPage:
     """List the staff members whom the guardian may message about the student."""

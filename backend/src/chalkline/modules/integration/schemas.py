@@ -7,6 +7,10 @@ from chalkline.common.pagination import PageResponse
 from chalkline.common.schemas import PathSchema, Schema
 from chalkline.modules.chat.schemas import MessageContent
 
+# The URL rules of `GuardianPath` and `GuardianStudentPath`.
+GUARDIAN_RULE = "/integration/guardians/<uuid:guardian_id>"
+GUARDIAN_STUDENT_RULE = f"{GUARDIAN_RULE}/students/<uuid:student_id>"
+
 
 class GuardianPath(PathSchema):
     guardian_id: UUID

@@ -18,6 +18,8 @@ from chalkline.modules.learning.models import BadgeCode
 MAX_LESSON_COUNT = 20
 MAX_QUESTION_COUNT = 30
 
+QuestionText = Annotated[str, constrain_text(min_length=1, max_length=500)]
+
 
 class CoursePath(PathSchema):
     course_id: UUID
@@ -38,7 +40,7 @@ class CourseLessonRequest(RequestSchema):
 
 
 class QuizQuestionRequest(RequestSchema):
-    text: Annotated[str, constrain_text(min_length=1, max_length=500)]
+    text: QuestionText
     options: list[Annotated[str, constrain_text(min_length=1, max_length=200)]] = Field(
         min_length=2, max_length=6
     )

@@ -1,0 +1,1 @@
+"""What assignments, exams and online classes have in common."""
