@@ -1,5 +1,6 @@
 export * from './components/Avatar';
 export * from './components/Banner';
+export * from './components/BarChart';
 export * from './components/Button';
 export * from './components/Card';
 export * from './components/CheckboxRow';

@@ -5,7 +5,7 @@ import { matchesSearch } from '../formatting/search';
 import { GroupedList, type GroupedListProps } from './GroupedList';
 import { NoMatchesCard } from './NoMatchesCard';
 
-const MAX_ITEMS_WITHOUT_SEARCH = 7;
+export const MAX_ITEMS_WITHOUT_SEARCH = 7;
 
 interface SearchableListProps<Item> extends GroupedListProps<Item> {
   searchLabel: string;

@@ -52,7 +52,7 @@ export const deleteAssessmentWrite = defineWrite({
     api.deleteAssessment({ path, ...options }),
   updateCache: (_response, { classId, path }) =>
     updateSheet(classId, (sheet) => removeAssessment(sheet, path.assessment_id)),
-  invalidates: MARK_QUERIES,
+  invalidates: [...MARK_QUERIES, 'getExam', 'listExams'],
 });
 
 function createChangeRequest(change: MarkChange): api.MarkChangeRequest {

@@ -1,3 +1,4 @@
 import type { Domain } from '../domain';
+import * as writes from './online-classes.writes';
 
-export const onlineClassesDomain: Domain = {};
+export const onlineClassesDomain: Domain = { writes: Object.values(writes) };

@@ -16,10 +16,19 @@ interface ListRowProps {
   /** Defaults to a chevron if the row has `onPress`. */
   trailing?: ReactNode;
   onPress?(): void;
+  /** Shown below `detail`, such as a status. */
+  children?: ReactNode;
 }
 
 /** A row of a `ListGroup` or a `GroupItem`. */
-export function ListRow({ title, detail, leading, trailing, onPress }: ListRowProps): ReactNode {
+export function ListRow({
+  title,
+  detail,
+  leading,
+  trailing,
+  onPress,
+  children,
+}: ListRowProps): ReactNode {
   const { palette } = useTheme();
   const chevron = onPress && <CaretRightIcon size={16} color={palette.text} weight="bold" />;
   const content = (
@@ -28,6 +37,7 @@ export function ListRow({ title, detail, leading, trailing, onPress }: ListRowPr
       <Stack gap="none" isFlexible>
         <Text variant="rowTitle">{title}</Text>
         {detail ? <Text variant="detail">{detail}</Text> : null}
+        {children ? <View style={styles.children}>{children}</View> : null}
       </Stack>
       {trailing === undefined ? chevron : trailing}
     </>
@@ -50,4 +60,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
+  children: { marginTop: spacing.sm },
 });

@@ -6,7 +6,8 @@ import type { ReactNode } from 'react';
 import { useWriteAction } from '../use-write-action';
 
 interface FormActionButtonProps {
-  form: { reset(): void };
+  /** Omit it on a record's own screen. */
+  form?: { reset(): void };
   /** Labels this button and the one that confirms it. */
   label: string;
   icon: Icon;
@@ -38,7 +39,7 @@ export function FormActionButton({
 
   function handleConfirm(): void {
     // Without unsaved changes, the discard guard lets the editor close.
-    form.reset();
+    form?.reset();
     runAction({ submitWrite, successMessage, onFinish: onFinish ?? navigation.goBack });
   }
 

@@ -4,8 +4,11 @@ import { ArrowsLeftRightIcon } from 'phosphor-react-native/src/icons/ArrowsLeftR
 import { CalendarDotsIcon } from 'phosphor-react-native/src/icons/CalendarDots';
 import { ClipboardTextIcon } from 'phosphor-react-native/src/icons/ClipboardText';
 import { ExamIcon } from 'phosphor-react-native/src/icons/Exam';
+import { ListChecksIcon } from 'phosphor-react-native/src/icons/ListChecks';
 import { NotebookIcon } from 'phosphor-react-native/src/icons/Notebook';
+import { NotePencilIcon } from 'phosphor-react-native/src/icons/NotePencil';
 import { UserPlusIcon } from 'phosphor-react-native/src/icons/UserPlus';
+import { VideoCameraIcon } from 'phosphor-react-native/src/icons/VideoCamera';
 
 import type { ScreenName } from '../../navigation/screen-definition';
 
@@ -40,6 +43,27 @@ export const CLASS_SHORTCUTS: readonly ClassShortcut[] = [
     title: 'Lesson Plan',
     icon: NotebookIcon,
     hue: 'transport',
+    isVisible: ({ isTeaching }) => isTeaching,
+  },
+  {
+    screenName: 'Assignments',
+    title: 'Assignments',
+    icon: NotePencilIcon,
+    hue: 'warning',
+    isVisible: ({ isTeaching }) => isTeaching,
+  },
+  {
+    screenName: 'Exams',
+    title: 'Exams',
+    icon: ListChecksIcon,
+    hue: 'teaching',
+    isVisible: ({ isTeaching }) => isTeaching,
+  },
+  {
+    screenName: 'OnlineClasses',
+    title: 'Online Class',
+    icon: VideoCameraIcon,
+    hue: 'chat',
     isVisible: ({ isTeaching }) => isTeaching,
   },
   {

@@ -4,7 +4,8 @@ import {
   type SchoolTime,
 } from '@chalkline/api-client';
 
-import { formatInlineDate, shiftDate } from '../../formatting/dates';
+import { shiftDate } from '../../formatting/dates';
+import { formatInlineTimestamp } from '../../formatting/timestamps';
 
 export type DueTime = Pick<SchoolTime, 'date' | 'time'>;
 
@@ -27,8 +28,7 @@ export function getDueSection(
 
 /** Returns "today, 12:30" or "Tue 12 Jan, 12:30". */
 export function formatDueTime({ dueAt }: ReminderResponse, today: string): string {
-  const { date, time } = parseSchoolTimestamp(dueAt);
-  return `${formatInlineDate(date, today)}, ${time}`;
+  return formatInlineTimestamp(dueAt, today);
 }
 
 export function addOneHour({ date, time }: DueTime): DueTime {

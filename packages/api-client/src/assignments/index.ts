@@ -1,0 +1,2 @@
+export * from './assignments.hooks';
+export * from './assignments.writes';

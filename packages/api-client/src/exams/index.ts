@@ -1,0 +1,2 @@
+export * from './exams.hooks';
+export * from './exams.writes';

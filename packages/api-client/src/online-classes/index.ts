@@ -1,0 +1,2 @@
+export * from './online-classes.hooks';
+export * from './online-classes.writes';
