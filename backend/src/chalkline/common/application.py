@@ -26,6 +26,7 @@ class Application(OpenAPI):
         super().__init__(
             "chalkline",
             info=Info(title="Chalkline API", version=version("chalkline")),
+            security_schemes={"bearer": {"type": "http", "scheme": "bearer"}},
             validation_error_model=ErrorResponse,
             validation_error_callback=create_error_response,
             doc_ui=False,
