@@ -8,7 +8,7 @@ import {
 import { updateNotificationSettingsWrite, useNotifPrefs } from '@chalkline/api-client/notices';
 import { Banner, IconBlob, ListGroup, SectionLabel, SwitchRow, useToast } from '@chalkline/ui';
 import { BellSlashIcon } from 'phosphor-react-native/src/icons/BellSlash';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 
 import { useAdapters } from '../../adapters';
 import { QueryContent } from '../../components/QueryContent';
@@ -45,13 +45,20 @@ function SettingsContent({ preferences }: { preferences: NotifPrefs }): ReactNod
   const updateSettings = useSubmitWrite(updateNotificationSettingsWrite);
   const showToast = useToast();
   const isOffline = useIsOffline();
+  // `preferences` includes a change only once it is stored, which a second tap can precede.
+  const requestedPreferencesRef = useRef<NotifPrefs | null>(null);
 
   function saveChanges(changes: Partial<NotifPrefs>): void {
-    const notifPrefs = { ...preferences, ...changes };
+    const notifPrefs = { ...(requestedPreferencesRef.current ?? preferences), ...changes };
+    requestedPreferencesRef.current = notifPrefs;
     const summary = { title: 'Notification Settings', detail: formatPreferences(notifPrefs) };
-    updateSettings({ body: { notifPrefs } }, summary).catch((error: unknown) =>
-      showToast(getErrorBody(error).message),
-    );
+    updateSettings({ body: { notifPrefs } }, summary)
+      .catch((error: unknown) => showToast(getErrorBody(error).message))
+      .finally(() => {
+        if (requestedPreferencesRef.current === notifPrefs) {
+          requestedPreferencesRef.current = null;
+        }
+      });
   }
 
   return (
