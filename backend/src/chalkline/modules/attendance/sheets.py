@@ -27,7 +27,7 @@ from chalkline.modules.attendance.schemas import (
 from chalkline.modules.classes.access import build_readable_condition
 from chalkline.modules.classes.models import SchoolClass
 from chalkline.modules.students.models import Student
-from chalkline.modules.trips.models import Trip, TripDirection, TripEvent, TripEventKind
+from chalkline.modules.trips.models import Rider, Trip, TripDirection, TripEvent, TripEventKind
 from chalkline.modules.users.models import User
 
 MISSING_SHEET = {
@@ -154,7 +154,8 @@ def _list_bus_hints(class_id: UUID | None, sheet_date: date) -> list[dict[str, A
             TripEvent.student_id,
             func.bool_or(TripEvent.kind == TripEventKind.BOARDED).label("has_boarded"),
         )
-        .join_from(TripEvent, Trip, Trip.id == TripEvent.trip_id)
+        .join_from(TripEvent, Rider)
+        .join(Trip, Trip.id == Rider.trip_id)
         .where(
             Trip.date == sheet_date,
             Trip.direction == TripDirection.AM,
@@ -163,7 +164,7 @@ def _list_bus_hints(class_id: UUID | None, sheet_date: date) -> list[dict[str, A
         .group_by(TripEvent.student_id)
     )
     if class_id:
-        statement = statement.where(
-            TripEvent.student_id.in_(select(Student.id).filter_by(class_id=class_id))
-        )
+        # With a subquery instead of ids, the planner scans the events of the whole school.
+        student_ids = get_session().scalars(select(Student.id).filter_by(class_id=class_id))
+        statement = statement.where(Rider.student_id.in_(list(student_ids)))
     return fetch_rows(statement)

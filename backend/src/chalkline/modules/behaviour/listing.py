@@ -44,9 +44,9 @@ def load_recent_behaviour(user: CurrentUser) -> RecentBehaviourResponse:
     class_ids = list(
         get_session().scalars(select(SchoolClass.id).where(build_own_class_condition(user)))
     )
-    is_own_student = BehaviourEntry.student_id.in_(
-        select(Student.id).where(Student.class_id.in_(class_ids))
-    )
+    # With a subquery instead of ids, the planner scans the entries of the whole school.
+    student_ids = get_session().scalars(select(Student.id).where(Student.class_id.in_(class_ids)))
+    is_own_student = BehaviourEntry.student_id.in_(list(student_ids))
     rows = fetch_rows(
         SELECT_ENTRIES.where(is_own_student)
         .order_by(BehaviourEntry.at.desc(), BehaviourEntry.id.desc())
