@@ -6,6 +6,7 @@ from openpyxl import load_workbook
 
 from chalkline.common.clock import get_current_time
 from tests.attendance.support import submit_status
+from tests.marks.support import create_assessment, create_mark
 from tests.support.database import update_record
 from tests.support.factories import create_class, create_student
 from tests.trips.support import post_event
@@ -38,6 +39,20 @@ def test_attendance_has_totals_and_a_column_per_date_in_range(admin_client, ride
     sheet = read_sheet(export_dates(admin_client, "attendance", "2026-03-02", "2026-03-03"))
 
     assert list(sheet.values)[1:] == [("Adam Reed", None, "5B", 0, 1, 1, 0, "Late", "Absent")]
+
+
+def test_marks_average_counts_only_graded_assessments(admin_client, school):
+    school_class = create_class(school)
+    student = create_student(school_class, full_name="Adam Reed")
+    create_mark(create_assessment(school_class), student, 15)
+    create_assessment(school_class, "Science")
+
+    sheet = read_sheet(admin_client.get(f"/api/v1/exports/marks?classId={school_class.id}"))
+
+    assert list(sheet.values) == [
+        ("Student", "Average (%)", "Mathematics: Quiz (of 20)", "Science: Quiz (of 20)"),
+        ("Adam Reed", 75, 15, None),
+    ]
 
 
 def test_teacher_exports_only_own_classes(admin_client, teacher_client, school):
