@@ -8,13 +8,14 @@ from tempfile import TemporaryDirectory
 
 import click
 from alembic import command
+from sqlalchemy import make_url
 from tzlocal import get_localzone_name
 
 from chalkline.app import create_app
 from chalkline.infra.database import commit_transaction
 from chalkline.infra.migrations import create_alembic_config
 from chalkline.modules.schools.access import find_school_by_code
-from dev.server.databases import create_temporary_database, prepare_database
+from dev.server.databases import create_temporary_database, drop_database, prepare_database
 from dev.server.gunicorn_process import run_gunicorn
 from dev.server.parent.commands import run_parent_command
 from dev.server.seed.accounts import DEMO_SCHOOL, EMPTY_SCHOOL
@@ -42,6 +43,13 @@ def prepare_dev_database() -> None:
             if find_school_by_code(code) is None:
                 create_school(code, get_localzone_name() or "UTC")
                 commit_transaction()
+
+
+@main.command("drop-database")
+def drop_dev_database() -> None:
+    """Drop the development database, so that the next `npm run dev` seeds it for today."""
+    click.confirm(f"Drop {make_url(get_database_url())}?", abort=True)
+    drop_database(get_database_url())
 
 
 @main.command("serve")

@@ -36,9 +36,13 @@ def create_temporary_database() -> Iterator[str]:
         prepare_database(url)
         yield url
     finally:
-        with _connect_to_server() as connection:
-            statement = sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)")
-            connection.execute(statement.format(sql.Identifier(name)))
+        drop_database(url)
+
+
+def drop_database(database_url: str) -> None:
+    with _connect_to_server() as connection:
+        statement = sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)")
+        connection.execute(statement.format(sql.Identifier(make_url(database_url).database or "")))
 
 
 def _connect_to_server() -> psycopg.Connection:
