@@ -1,5 +1,6 @@
 """Gunicorn configuration. Do not add `preload_app`: psycopg would block the gevent loop."""
 
+import os
 from typing import Any
 
 import gevent
@@ -11,6 +12,13 @@ worker_connections = 5000
 graceful_timeout = 5
 keepalive = 75
 control_socket_disable = True
+
+
+def on_starting(arbiter: Any) -> None:  # noqa: ANN401
+    if arbiter.cfg.workers > 1 and not os.environ.get("REDIS_URL"):
+        raise SystemExit(
+            f"workers={arbiter.cfg.workers} requires REDIS_URL, which relays socket events."
+        )
 
 
 def pre_request(_worker: object, request: Any) -> None:  # noqa: ANN401
