@@ -7,15 +7,17 @@ import type { ReactNode } from 'react';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { formatLongDate } from '../../formatting/dates';
+import { SetupHomeCard } from '../admin-console/SetupHomeCard';
 import { AttendanceHomeCard } from '../attendance/AttendanceHomeCard';
 import { ChatHomeCard } from '../chat/ChatHomeCard';
 import { DutiesHomeCard } from '../duties/DutiesHomeCard';
 import { NoticeBell } from '../notices/NoticeBell';
 import { ApprovalsHomeCard, RemindersHomeCard } from '../reminders/ReminderHomeCards';
 import { SafetyAlertCards } from '../safety-alerts/SafetyAlertCards';
-import { TimetableHomeCard } from '../timetable/TimetableHomeCard';
+import { ClassesHomeCard, NextClassHomeCard } from '../timetable/TimetableHomeCards';
 import { LiveBusesHomeCard } from '../trips/live/LiveBusesHomeCard';
 import { RouteHomeCard } from '../trips/RouteHomeCard';
+import { StopsHomeCard } from '../trips/StopsHomeCard';
 import { formatGreeting } from './greeting';
 import { HomeCards } from './HomeCards';
 
@@ -25,6 +27,7 @@ export function HomeScreen(): ReactNode {
   const now = useSchoolTime();
   const isDriver = useHasRole('driver');
   const canReadStudents = useHasRole('teacher', 'officer', 'admin');
+  const canTeach = useHasRole('teacher', 'admin');
   const hasDuties = useHasRole('officer', 'admin');
   const isAdmin = useHasRole('admin');
 
@@ -48,14 +51,18 @@ export function HomeScreen(): ReactNode {
       <ScrollContent onRefresh={refetchActiveQueries}>
         <HomeCards>
           <SafetyAlertCards />
-          <TimetableHomeCard />
           {isDriver && <RouteHomeCard />}
+          {/* A screen has one hero, which for a driver is the route. */}
+          {canTeach && !isDriver && <NextClassHomeCard />}
+          {isAdmin && <SetupHomeCard />}
           {isAdmin && <LiveBusesHomeCard />}
           {canReadStudents && <AttendanceHomeCard />}
+          {canTeach && <ClassesHomeCard includesNextClass={isDriver} />}
           {hasDuties && <DutiesHomeCard />}
           {isAdmin && <ApprovalsHomeCard />}
           <RemindersHomeCard />
           <ChatHomeCard />
+          {isDriver && <StopsHomeCard />}
         </HomeCards>
       </ScrollContent>
     </Screen>

@@ -25,45 +25,45 @@ import { formatOccurrenceStatus } from './timetable-text';
 /** Two weeks, so that a weekly lesson is found even if it next falls on a holiday. */
 const LOOKAHEAD_DAY_COUNT = 15;
 
-/** The user's current or next class, and the rest of today's. Renders nothing without lessons. */
-export function TimetableHomeCard(): ReactNode {
-  const canTeach = useHasRole('teacher', 'admin');
-  return canTeach && <UpcomingClasses />;
+/** The user's current or next class. Renders nothing without lessons. */
+export function NextClassHomeCard(): ReactNode {
+  const [occurrence] = useUpcomingOccurrences();
+  return occurrence && <NextClassHero occurrence={occurrence} />;
 }
 
-function UpcomingClasses(): ReactNode {
+/** The user's remaining classes of today, without the next one unless `includesNextClass`. */
+export function ClassesHomeCard({ includesNextClass }: { includesNextClass: boolean }): ReactNode {
   const navigation = useNavigation();
-  const now = useSchoolTime();
-  // A driver's route has the screen's one hero.
-  const hasHero = !useHasRole('driver');
-  const slots = useSlots({ teacherId: useAccount().user.id }).data ?? [];
-  const dates = listDates(now.date, LOOKAHEAD_DAY_COUNT);
-  const occurrences = listUpcomingOccurrences(buildDays(dates, slots, useHolidays(dates)), now);
-  const laterOccurrences = occurrences
-    .slice(hasHero ? 1 : 0)
-    .filter(({ date }) => date === now.date);
-
+  const today = useSchoolTime().date;
+  const occurrences = useUpcomingOccurrences()
+    .slice(includesNextClass ? 0 : 1)
+    .filter(({ date }) => date === today);
+  if (occurrences.length === 0) {
+    return null;
+  }
   return (
     <>
-      {hasHero && occurrences[0] && <NextClassHero occurrence={occurrences[0]} />}
-      {laterOccurrences.length > 0 && (
-        <>
-          <SectionLabel label={hasHero ? 'Later today' : 'Your classes today'} />
-          <ListGroup>
-            {laterOccurrences.map(({ slot }) => (
-              <ListRow
-                key={slot.id}
-                title={joinDetails(slot.subject, slot.className)}
-                detail={joinDetails(formatTimeRange(slot), slot.room)}
-                leading={<SubjectBlob subject={slot.subject} />}
-                onPress={() => navigation.navigate('Class', { id: slot.classId })}
-              />
-            ))}
-          </ListGroup>
-        </>
-      )}
+      <SectionLabel label={includesNextClass ? 'Your classes today' : 'Later today'} />
+      <ListGroup>
+        {occurrences.map(({ slot }) => (
+          <ListRow
+            key={slot.id}
+            title={joinDetails(slot.subject, slot.className)}
+            detail={joinDetails(formatTimeRange(slot), slot.room)}
+            leading={<SubjectBlob subject={slot.subject} />}
+            onPress={() => navigation.navigate('Class', { id: slot.classId })}
+          />
+        ))}
+      </ListGroup>
     </>
   );
+}
+
+function useUpcomingOccurrences(): SlotOccurrence[] {
+  const now = useSchoolTime();
+  const slots = useSlots({ teacherId: useAccount().user.id }).data ?? [];
+  const dates = listDates(now.date, LOOKAHEAD_DAY_COUNT);
+  return listUpcomingOccurrences(buildDays(dates, slots, useHolidays(dates)), now);
 }
 
 function NextClassHero({ occurrence }: { occurrence: SlotOccurrence }): ReactNode {
