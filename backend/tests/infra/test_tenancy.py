@@ -1,3 +1,5 @@
+from uuid import uuid4
+
 import pytest
 from sqlalchemy import delete, func, select, update
 
@@ -18,6 +20,15 @@ def tenant_session(app, school, driver):
 
 def test_select_is_scoped(tenant_session):
     assert tenant_session.scalars(select(User.username)).all() == ["sam.ortiz"]
+
+
+def test_reused_statement_is_scoped_to_the_current_school(tenant_session):
+    statement = select(User.username)
+    tenant_session.execute(statement)
+
+    set_tenant(uuid4())
+
+    assert tenant_session.scalars(statement).all() == []
 
 
 def test_subquery_is_scoped(tenant_session):

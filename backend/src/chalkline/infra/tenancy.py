@@ -6,8 +6,9 @@ access function before using it in one.
 
 from functools import lru_cache
 from uuid import UUID
+from weakref import WeakKeyDictionary
 
-from sqlalchemy import ForeignKey, event
+from sqlalchemy import Executable, ForeignKey, event
 from sqlalchemy.orm import (
     LoaderCriteriaOption,
     Mapped,
@@ -18,6 +19,10 @@ from sqlalchemy.orm import (
 )
 
 from chalkline.infra.database import Model, get_session
+
+# Each statement's scoped copies, by school id. SQLAlchemy computes a cache key once per statement
+# object, so a module-level statement saves that work only if its copy is reused too.
+_scoped_statements: WeakKeyDictionary[Executable, dict[UUID, Executable]] = WeakKeyDictionary()
 
 
 class TenantModel(Model):
@@ -44,7 +49,10 @@ def _create_tenant_criteria(school_id: UUID) -> LoaderCriteriaOption:
 def _apply_tenant_criteria(state: ORMExecuteState) -> None:
     school_id = state.session.info.get("school_id")
     if school_id and state.is_orm_statement and not state.is_insert:
-        state.statement = state.statement.options(_create_tenant_criteria(school_id))
+        copies = _scoped_statements.setdefault(state.statement, {})
+        if school_id not in copies:
+            copies[school_id] = state.statement.options(_create_tenant_criteria(school_id))
+        state.statement = copies[school_id]
 
 
 @event.listens_for(Session, "transient_to_pending")
