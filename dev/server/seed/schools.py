@@ -42,12 +42,13 @@ DEMO_SEED_STEPS: list[Callable[[DemoSchool], None]] = [
 ]
 
 
-def create_demo_school(code: str, time_zone: str) -> None:
+def create_demo_school(code: str, time_zone: str) -> DemoSchool:
     demo = DemoSchool(seed_school(DEMO_SCHOOL.name, code, time_zone, Plan.PLUS))
     # Seven school days give every screen content at weekends too.
     demo.school.school_weekdays = [1, 2, 3, 4, 5, 6, 7]
     for seed_step in DEMO_SEED_STEPS:
         seed_step(demo)
+    return demo
 
 
 def create_empty_school(code: str, time_zone: str) -> None:
