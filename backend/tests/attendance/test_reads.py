@@ -1,12 +1,25 @@
+from datetime import date
+
 from chalkline.common.clock import get_current_time
 from chalkline.modules.trips.models import TripDirection
-from tests.attendance.support import get_sheet_url, submit_sheet, submit_status
+from tests.attendance.support import (
+    MONDAY,
+    get_sheet_url,
+    record_late_arrival,
+    submit_sheet,
+    submit_status,
+)
+from tests.support.database import update_record
 from tests.support.factories import create_class, create_slot, create_student
 from tests.trips.support import create_trip, post_event
 
 
 def get_overview(client):
     return client.get(f"/api/v1/attendance/{get_current_time().date()}/overview").json
+
+
+def list_absent_rider_ids(client, trip):
+    return client.get(f"/api/v1/trips/{trip.id}/absences").json["studentIds"]
 
 
 def test_overview_counts_each_sheet(officer_client, school_class, rider):
@@ -91,6 +104,22 @@ def test_driver_sees_only_own_riders_absences(
     )
     trip = create_trip(route, direction=TripDirection.PM)
 
-    assert driver_client.get(f"/api/v1/trips/{trip.id}/absences").json == {
-        "studentIds": [str(rider.id)]
-    }
+    assert list_absent_rider_ids(driver_client, trip) == [str(rider.id)]
+
+
+def test_later_record_in_a_new_class_ends_a_riders_absence(
+    driver_client, officer_client, school, planned_trip, rider
+):
+    submit_status(officer_client, rider, "absent")
+    update_record(rider, class_id=create_class(school, name="6A").id)
+
+    record_late_arrival(officer_client, rider)
+
+    assert list_absent_rider_ids(driver_client, planned_trip) == []
+
+
+def test_driver_sees_no_absences_of_an_earlier_date(driver_client, officer_client, route, rider):
+    submit_status(officer_client, rider, "absent", taken_at=f"{MONDAY}T08:05:00Z")
+    trip = create_trip(route, date=date.fromisoformat(MONDAY))
+
+    assert list_absent_rider_ids(driver_client, trip) == []

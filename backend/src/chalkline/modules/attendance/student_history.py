@@ -6,6 +6,7 @@ from uuid import UUID
 
 from sqlalchemy import or_, select
 
+from chalkline.common.clock import get_school_date
 from chalkline.infra.database import fetch_rows, get_session
 from chalkline.modules.attendance.models import ATTENDED_STATUSES, AttendanceRecord, AttendanceSheet
 from chalkline.modules.attendance.schemas import (
@@ -81,18 +82,25 @@ def get_student_day(student: Student, day: date) -> StudentTodayResponse:
     )
 
 
-def list_absent_rider_ids(trip: Trip) -> list[UUID]:
-    """Return the riders of `trip` whose class sheet says that they are not at school."""
+def list_absent_rider_ids(trip: Trip, time_zone: str) -> list[UUID]:
+    """Return the riders of `trip` whose latest class record is ABSENT or EXCUSED."""
+    # A driver may read only today's attendance.
+    if trip.date != get_school_date(time_zone):
+        return []
+
     is_rider = Student.id.in_(select(Rider.student_id).where(Rider.trip_id == trip.id))
     statement = (
-        select(Student.id)
+        select(Student.id, AttendanceRecord.status)
         .join_from(AttendanceRecord, Student)
         .join(AttendanceSheet, AttendanceSheet.id == AttendanceRecord.sheet_id)
         .where(
             AttendanceSheet.date == trip.date,
             AttendanceSheet.class_id.is_not(None),
-            AttendanceRecord.status.not_in(ATTENDED_STATUSES),
             or_(Student.route_id == trip.route_id, is_rider),
         )
+        .order_by(AttendanceRecord.taken_at)
     )
-    return list(get_session().scalars(statement))
+    statuses = dict(get_session().execute(statement).all())
+    return [
+        student_id for student_id, status in statuses.items() if status not in ATTENDED_STATUSES
+    ]
