@@ -135,6 +135,27 @@ def test_boarding_resolves_the_alert(
     assert list_titles(officer_client) == []
 
 
+def test_resuming_a_trip_resolves_the_alert_of_its_end(
+    driver_client, officer_client, afternoon_trip, rider
+):
+    submit_status(officer_client, rider, "present")
+    post_action(driver_client, afternoon_trip, "end")
+
+    post_action(driver_client, afternoon_trip, "resume")
+
+    assert list_titles(officer_client) == []
+
+
+def test_resuming_a_trip_keeps_the_alert_of_an_absent_rider(
+    driver_client, officer_client, afternoon_trip, resolve_url
+):
+    post_action(driver_client, afternoon_trip, "end")
+
+    post_action(driver_client, afternoon_trip, "resume")
+
+    assert list_titles(officer_client) == [NOT_ON_BUS]
+
+
 def test_undoing_a_correction_reopens_the_alert(
     driver_client, officer_client, afternoon_trip, rider, resolve_url
 ):

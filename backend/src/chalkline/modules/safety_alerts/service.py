@@ -48,7 +48,7 @@ def update_trip_event_alerts(trip: Trip, event: TripEvent) -> None:
 
 
 def update_departure_alerts(trip: Trip) -> None:
-    """Update all riders' alerts after a drop or the End, which show that the bus has left."""
+    """Update all riders' alerts after a drop, End or Resume, which change `HAS_DEPARTED`."""
     if trip.direction is TripDirection.PM:
         get_session().flush()
         parameters = {"school_id": trip.school_id, "date": trip.date, "trip_id": trip.id}
