@@ -40,6 +40,15 @@ def test_invalid_transition_returns_422(driver_client, active_trip, rider, previ
     assert (response.status_code, response.json["code"]) == (422, "invalid_transition")
 
 
+@pytest.mark.parametrize(("lng", "expected_coordinates"), [(0, (None, None)), (32.58, (0, 32.58))])
+def test_only_an_event_without_a_gps_fix_has_null_coordinates(
+    driver_client, active_trip, rider, lng, expected_coordinates
+):
+    post_event(driver_client, active_trip, rider, "boarded", lat=0, lng=lng)
+
+    assert [(event.lat, event.lng) for event in list_records(TripEvent)] == [expected_coordinates]
+
+
 def test_absent_student_can_board(driver_client, active_trip, rider):
     post_event(driver_client, active_trip, rider, "absent")
     post_event(driver_client, active_trip, rider, "boarded")

@@ -66,6 +66,9 @@ def record_trip_event(
         _ensure_rider(trip, request.student_id, request.kind)
 
     event = TripEvent(trip_id=trip.id, recorded_by=user.id, **request.model_dump(by_alias=False))
+    # A receiver without a fix reports (0, 0). Unlike a position, the event must not be refused.
+    if (event.lat, event.lng) == (0, 0):
+        event.lat, event.lng = None, None
     get_session().add(event)
     new_state = RiderState(event.kind)
     _reactivate_if_boarded(trip, user, new_state)
