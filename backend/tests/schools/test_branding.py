@@ -1,13 +1,15 @@
 from io import BytesIO
 
 import pytest
-from PIL import Image
+from PIL import Image, PngImagePlugin
+
+from tests.support.attachments import create_image
 
 
-def create_image(size=(64, 64)):
-    stream = BytesIO()
-    Image.new("RGB", size, "teal").save(stream, "PNG")
-    return stream.getvalue()
+def create_png_with_oversized_metadata():
+    metadata = PngImagePlugin.PngInfo()
+    metadata.add_text("Comment", "x" * (PngImagePlugin.MAX_TEXT_CHUNK * 2), zip=True)
+    return create_image(image_format="PNG", pnginfo=metadata)
 
 
 def upload_logo(client, content):
@@ -38,8 +40,15 @@ def test_second_upload_replaces_the_url(anonymous_client, admin_client):
     assert [anonymous_client.get(url).status_code for url in urls] == [404, 200]
 
 
-@pytest.mark.parametrize("content", [b"<svg onload='alert(1)'/>", create_image()[:60]])
-def test_upload_refuses_a_file_that_is_not_a_raster_image(admin_client, content):
+@pytest.mark.parametrize(
+    "content",
+    [
+        pytest.param(b"<svg onload='alert(1)'/>", id="svg"),
+        pytest.param(create_image(image_format="PNG")[:60], id="truncated"),
+        pytest.param(create_png_with_oversized_metadata(), id="oversized_metadata"),
+    ],
+)
+def test_upload_refuses_a_file_that_cannot_be_decoded(admin_client, content):
     response = upload_logo(admin_client, content)
 
     assert (response.status_code, list(response.json["fields"])) == (422, ["file"])

@@ -1,10 +1,13 @@
 """Decodes uploaded pictures. These functions are CPU-bound and need no app context."""
 
+from collections.abc import Callable
 from dataclasses import dataclass
 from io import BytesIO
-from typing import IO
+from typing import IO, TypeVar
 
 from PIL import ExifTags, Image, ImageOps
+
+Result = TypeVar("Result")
 
 MAX_EDGE_PIXELS = 2048
 THUMBNAIL_EDGE_PIXELS = 512
@@ -22,7 +25,17 @@ class ProcessedImage:
 
 
 def process_image(stream: IO[bytes]) -> ProcessedImage | None:
-    """Return `stream` upright, within `MAX_EDGE_PIXELS` and without location data.
+    """Return `stream` upright, within `MAX_EDGE_PIXELS` and without location data, if decodable."""
+    return _decode_image(stream, lambda image: _process_open_image(image, stream))
+
+
+def convert_to_webp(stream: IO[bytes], max_edge_pixels: int) -> BytesIO | None:
+    """Return `stream` as an upright WebP within `max_edge_pixels`, if decodable."""
+    return _decode_image(stream, lambda image: _encode_webp(image, max_edge_pixels))
+
+
+def _decode_image(stream: IO[bytes], callback: Callable[[Image.Image], Result]) -> Result | None:
+    """Return the result of `callback` for the image in `stream`.
 
     Return None unless it is a JPEG, PNG or WebP image of at most `MAX_SOURCE_PIXEL_COUNT` pixels.
     """
@@ -30,7 +43,7 @@ def process_image(stream: IO[bytes]) -> ProcessedImage | None:
         with Image.open(stream, formats=list(SUFFIXES_BY_FORMAT)) as image:
             if image.width * image.height > MAX_SOURCE_PIXEL_COUNT:
                 return None
-            return _process_open_image(image, stream)
+            return callback(image)
     except (OSError, SyntaxError, ValueError, Image.DecompressionBombError):
         return None
 
@@ -39,12 +52,10 @@ def _process_open_image(image: Image.Image, content: IO[bytes]) -> ProcessedImag
     # Pillow reports a camera's multi-picture JPEG as MPO.
     image_format = image.format if image.format in SUFFIXES_BY_FORMAT else "JPEG"
     if _requires_encoding(image):
-        image.thumbnail((MAX_EDGE_PIXELS, MAX_EDGE_PIXELS), reducing_gap=1)
-        ImageOps.exif_transpose(image, in_place=True)
+        _normalize_image(image, MAX_EDGE_PIXELS)
         content = _encode_image(image, image_format)
     width, height = image.size
-    image.thumbnail((THUMBNAIL_EDGE_PIXELS, THUMBNAIL_EDGE_PIXELS), reducing_gap=1)
-    thumbnail = _encode_image(image.convert("RGBA"), "WEBP")
+    thumbnail = _encode_webp(image, THUMBNAIL_EDGE_PIXELS)
     return ProcessedImage(content, SUFFIXES_BY_FORMAT[image_format], width, height, thumbnail)
 
 
@@ -60,8 +71,20 @@ def _requires_encoding(image: Image.Image) -> bool:
     )
 
 
+def _normalize_image(image: Image.Image, max_edge_pixels: int) -> None:
+    """Downscale `image` to `max_edge_pixels` and apply its EXIF orientation, in place."""
+    image.thumbnail((max_edge_pixels, max_edge_pixels), reducing_gap=1)
+    ImageOps.exif_transpose(image, in_place=True)
+
+
+def _encode_webp(image: Image.Image, max_edge_pixels: int) -> BytesIO:
+    _normalize_image(image, max_edge_pixels)
+    return _encode_image(image.convert("RGBA"), "WEBP")
+
+
 def _encode_image(image: Image.Image, image_format: str) -> BytesIO:
     output = BytesIO()
     icc_profile = image.info.get("icc_profile")
     image.save(output, image_format, quality=85, exif=b"", xmp=b"", icc_profile=icc_profile)
+    output.seek(0)
     return output
