@@ -10,7 +10,7 @@ from dev.server.fake_receipt_verifier import FakeReceiptVerifier
 from dev.server.settings import create_dev_settings
 from tests.support.clients import ApiClient, create_user_client
 from tests.support.database import session
-from tests.support.factories import create_school, create_user
+from tests.support.factories import create_class, create_school, create_student, create_user
 
 pytest_plugins = ["tests.chat.fixtures", "tests.trips.fixtures"]
 
@@ -65,6 +65,16 @@ def officer(school):
 @pytest.fixture
 def admin(school):
     return create_user(school, Role.ADMIN, username="grace.okafor", display_name="Grace Okafor")
+
+
+@pytest.fixture
+def school_class(school, teacher):
+    return create_class(school, teacher)
+
+
+@pytest.fixture
+def student(school_class):
+    return create_student(school_class)
 
 
 @pytest.fixture

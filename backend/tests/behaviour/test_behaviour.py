@@ -13,11 +13,6 @@ ENTRY_BODY = {"kind": "positive", "category": "Effort", "note": "", "images": []
 RECENT_PATH = "/api/v1/own-classes/behaviour"
 
 
-@pytest.fixture
-def student(school, teacher):
-    return create_student(create_class(school, teacher))
-
-
 def post_entry(client, student, **values):
     body = ENTRY_BODY | {"id": str(uuid4()), "at": "2026-01-12T08:00:00Z"}
     return client.post(f"/api/v1/students/{student.id}/behaviour", json=body | values)

@@ -39,7 +39,3 @@ def list_messages(client, conversation, **query):
 
 def list_conversations(client):
     return client.get("/api/v1/conversations").json["items"]
-
-
-def list_notices(client):
-    return client.get("/api/v1/notices").json["items"]

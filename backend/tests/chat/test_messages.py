@@ -11,7 +11,6 @@ from tests.chat.support import (
     get_url,
     list_conversations,
     list_messages,
-    list_notices,
     open_direct_chat,
     send_message,
 )
@@ -19,6 +18,7 @@ from tests.support.attachments import upload_file, upload_image
 from tests.support.clients import connect_user_socket, receive_events, run_concurrently
 from tests.support.database import capture_statements, update_record
 from tests.support.factories import create_school, create_user
+from tests.support.notices import list_notices
 
 VOICE = {"durationMs": 10_000, "waveform": [10, 80]}
 

@@ -2,7 +2,7 @@ import pytest
 import time_machine
 
 from tests.coursework.support import NOW, build_student_path
-from tests.support.factories import create_class, create_guardian, create_slot, create_student
+from tests.support.factories import create_class, create_guardian, create_slot
 
 
 @pytest.fixture(autouse=True)
@@ -18,11 +18,6 @@ def school_class(school, teacher):
     school_class = create_class(school)
     create_slot(school_class, teacher, subject="Science")
     return school_class
-
-
-@pytest.fixture
-def student(school_class):
-    return create_student(school_class)
 
 
 @pytest.fixture

@@ -4,7 +4,7 @@ from uuid import uuid4
 import pytest
 
 from chalkline.common.current_user import Role
-from tests.chat.support import list_conversations, list_notices
+from tests.chat.support import list_conversations
 from tests.support.clients import receive_events
 from tests.support.database import capture_statements, update_record
 from tests.support.factories import (
@@ -14,6 +14,7 @@ from tests.support.factories import (
     create_student,
     create_user,
 )
+from tests.support.notices import list_notices
 
 GUARDIANS_URL = "/api/v1/integration/guardians"
 

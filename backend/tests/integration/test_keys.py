@@ -1,6 +1,7 @@
 import pytest
 
-from chalkline.modules.integration.models import IntegrationKey, hash_secret
+from chalkline.modules.auth.tokens import hash_secret
+from chalkline.modules.integration.models import IntegrationKey
 from tests.support.database import list_records
 
 KEY_URL = "/api/v1/school/integration-key"

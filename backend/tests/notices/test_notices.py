@@ -16,10 +16,7 @@ from tests.notices.support import NOTICE_OPTIONS, notify_users, put_preferences
 from tests.support.clients import connect_user_socket, receive_events
 from tests.support.database import capture_statements, list_records, update_record
 from tests.support.factories import create_user
-
-
-def list_notices(client):
-    return client.get("/api/v1/notices").json["items"]
+from tests.support.notices import list_notices
 
 
 def count_unread(client):

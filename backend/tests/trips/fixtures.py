@@ -1,13 +1,8 @@
 import pytest
 
 from tests.support.database import reload_record
-from tests.support.factories import create_class, create_route, create_stop, create_student
+from tests.support.factories import create_route, create_stop, create_student
 from tests.trips.support import create_trip, post_action
-
-
-@pytest.fixture
-def school_class(school, teacher):
-    return create_class(school, teacher)
 
 
 @pytest.fixture

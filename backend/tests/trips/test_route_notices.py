@@ -20,7 +20,7 @@ def create_admins(admin):
     create_user(create_school(), Role.ADMIN)
 
 
-def list_notices():
+def list_notice_summaries():
     return [(notice.user_id, notice.title, notice.deep_link) for notice in list_records(Notice)]
 
 
@@ -30,7 +30,7 @@ def test_bus_without_a_position_for_10_minutes_notifies_once(app, admin, active_
     run_job(app, send_position_timeout_notices)
     run_job(app, send_position_timeout_notices)
 
-    assert list_notices() == [
+    assert list_notice_summaries() == [
         (admin.id, "No signal from North Loop", f"app://trip/{active_trip.id}")
     ]
 
@@ -44,7 +44,7 @@ def test_timeout_counts_from_the_newest_position(
 
     run_job(app, send_position_timeout_notices)
 
-    assert len(list_notices()) == expected_count
+    assert len(list_notice_summaries()) == expected_count
 
 
 @pytest.mark.parametrize("values", [{"is_location_enabled": False}, {"status": "ended"}])
@@ -53,7 +53,7 @@ def test_trip_that_shares_no_position_never_times_out(app, active_trip, values):
 
     run_job(app, send_position_timeout_notices)
 
-    assert list_notices() == []
+    assert list_notice_summaries() == []
 
 
 @pytest.mark.parametrize(("age_minutes", "expected_count"), [(179, 0), (180, 1)])
@@ -66,7 +66,7 @@ def test_trip_active_for_3_hours_notifies_once(
     run_job(app, send_overrun_notices)
 
     notice = (admin.id, "North Loop hasn’t ended its trip", f"app://trip/{active_trip.id}")
-    assert list_notices() == [notice] * expected_count
+    assert list_notice_summaries() == [notice] * expected_count
 
 
 def test_offline_marks_all_arrive_after_an_admins_end_and_notify_once(
@@ -84,7 +84,7 @@ def test_offline_marks_all_arrive_after_an_admins_end_and_notify_once(
         "boarded",
         "dropped",
     ]
-    assert list_notices() == [
+    assert list_notice_summaries() == [
         (admin.id, "North Loop is active again", f"app://trip/{active_trip.id}")
     ]
 
@@ -103,7 +103,7 @@ def test_offline_marks_that_an_admin_already_recorded_are_accepted(
     ]
 
     assert [response.json["trip"]["status"] for response in responses] == ["ended", "ended"]
-    assert list_notices() == []
+    assert list_notice_summaries() == []
 
 
 def test_new_route_notifies_its_driver(admin_client, driver):
@@ -111,7 +111,7 @@ def test_new_route_notifies_its_driver(admin_client, driver):
 
     route = admin_client.post("/api/v1/routes", json=body).json
 
-    assert list_notices() == [(driver.id, "Route assigned", f"app://route/{route['id']}")]
+    assert list_notice_summaries() == [(driver.id, "Route assigned", f"app://route/{route['id']}")]
 
 
 def test_driver_change_notifies_only_the_new_driver(school, admin_client, route):
@@ -120,10 +120,12 @@ def test_driver_change_notifies_only_the_new_driver(school, admin_client, route)
 
     admin_client.put(f"/api/v1/routes/{route.id}", json=body)
 
-    assert list_notices() == [(cover_driver.id, "Route assigned", f"app://route/{route.id}")]
+    assert list_notice_summaries() == [
+        (cover_driver.id, "Route assigned", f"app://route/{route.id}")
+    ]
 
 
 def test_renaming_a_route_notifies_nobody(admin_client, driver, route):
     admin_client.put(f"/api/v1/routes/{route.id}", json={"name": "East", "driverId": driver.id})
 
-    assert list_notices() == []
+    assert list_notice_summaries() == []

@@ -19,6 +19,7 @@ from chalkline.infra.request_log import init_request_log
 
 API_PREFIX = "/api/v1"
 MAX_BODY_BYTES = 1024 * 1024
+MULTIPART_OVERHEAD_BYTES = 64 * 1024
 
 
 class Application(OpenAPI):
@@ -84,11 +85,11 @@ def create_blueprint(name: str, *, url_prefix: str = API_PREFIX) -> APIBlueprint
     )
 
 
-def limit_body_size(max_body_bytes: int) -> Callable[[View], View]:
-    """Replace `MAX_BODY_BYTES` with `max_body_bytes` for one view."""
+def limit_upload_size(max_file_bytes: int) -> Callable[[View], View]:
+    """Replace one view's `MAX_BODY_BYTES` with the size of a form that holds `max_file_bytes`."""
 
     def decorate_view(view: View) -> View:
-        vars(view)["max_body_bytes"] = max_body_bytes
+        vars(view)["max_body_bytes"] = max_file_bytes + MULTIPART_OVERHEAD_BYTES
         return view
 
     return decorate_view

@@ -2,6 +2,7 @@
 
 from datetime import UTC, date, datetime
 from functools import cache
+from operator import attrgetter
 from typing import Annotated, Any, TypeVar
 
 from pydantic import AfterValidator, AwareDatetime, BaseModel, ConfigDict, Field, StringConstraints
@@ -25,6 +26,18 @@ def constrain_text(*, min_length: int = 0, max_length: int) -> StringConstraints
 def remove_duplicates(items: list[Item]) -> list[Item]:
     """Return `items` with only the first occurrence of each value."""
     return list(dict.fromkeys(items))
+
+
+def require_unique_items(*attribute_names: str, message: str) -> AfterValidator:
+    """Return a list validator that raises `message` if two items have equal `attribute_names`."""
+    get_key = attrgetter(*attribute_names)
+
+    def validate_items(items: list[Item]) -> list[Item]:
+        if len({get_key(item) for item in items}) < len(items):
+            raise ValueError(message)
+        return items
+
+    return AfterValidator(validate_items)
 
 
 def _validate_year(value: date) -> date:

@@ -1,7 +1,7 @@
 from flask import Response
 
 from chalkline.common.access_rules import allow_public
-from chalkline.common.application import create_blueprint, limit_body_size
+from chalkline.common.application import create_blueprint, limit_upload_size
 from chalkline.common.current_user import get_current_user
 from chalkline.common.idempotency import skip_idempotency
 from chalkline.modules.attachments import service, storage
@@ -21,7 +21,7 @@ blueprint = create_blueprint("attachments")
 @blueprint.put("/attachments/<uuid:attachment_id>", responses={200: AttachmentResponse})
 @require_staff
 @skip_idempotency
-@limit_body_size(storage.MAX_UPLOAD_BODY_BYTES)
+@limit_upload_size(storage.MAX_FILE_BYTES)
 def upload_attachment(path: AttachmentPath, form: AttachmentForm) -> AttachmentResponse:
     """Upload a file under an id that the client generates. Repeating it changes nothing."""
     user = get_current_user()

@@ -2,9 +2,16 @@ from typing import Annotated
 from uuid import UUID
 
 from flask_openapi3 import FileStorage
-from pydantic import AfterValidator, Field
+from pydantic import Field
 
-from chalkline.common.schemas import PathSchema, QuerySchema, RequestSchema, Schema, constrain_text
+from chalkline.common.schemas import (
+    PathSchema,
+    QuerySchema,
+    RequestSchema,
+    Schema,
+    constrain_text,
+    require_unique_items,
+)
 
 MAX_ATTACHMENT_COUNT = 10
 
@@ -32,16 +39,10 @@ class AttachmentReference(RequestSchema):
     description: Annotated[str, constrain_text(max_length=500)] | None = None
 
 
-def _validate_unique_ids(references: list[AttachmentReference]) -> list[AttachmentReference]:
-    if len({reference.id for reference in references}) < len(references):
-        raise ValueError("The same file is attached twice.")
-    return references
-
-
 AttachmentReferences = Annotated[
     list[AttachmentReference],
     Field(max_length=MAX_ATTACHMENT_COUNT),
-    AfterValidator(_validate_unique_ids),
+    require_unique_items("id", message="The same file is attached twice."),
 ]
 
 

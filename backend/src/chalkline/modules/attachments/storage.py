@@ -18,8 +18,6 @@ from chalkline.modules.attachments.signing import URL_LIFETIME_SECONDS
 
 CATEGORY = "attachments"
 MAX_FILE_BYTES = 25 * 1024 * 1024
-# The largest file, with its multipart headers.
-MAX_UPLOAD_BODY_BYTES = MAX_FILE_BYTES + 16 * 1024
 MAX_NAME_LENGTH = 200
 BINARY_MIME = "application/octet-stream"
 IMAGE_MIMES = {".jpg": "image/jpeg", ".png": "image/png", ".webp": "image/webp"}

@@ -6,7 +6,6 @@ from chalkline.modules.attendance.schemas import SheetKey
 from chalkline.modules.classes.access import get_readable_class
 from chalkline.modules.classes.models import SchoolClass
 
-READER_ROLES = (Role.TEACHER, Role.OFFICER, Role.ADMIN)
 # These roles take and amend the attendance of the whole school.
 OFFICE_ROLES = (Role.OFFICER, Role.ADMIN)
 

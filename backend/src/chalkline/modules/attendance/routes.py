@@ -4,7 +4,6 @@ from chalkline.common.application import create_blueprint
 from chalkline.common.clock import convert_to_school_time, get_school_date
 from chalkline.common.current_user import Role, get_current_user
 from chalkline.modules.attendance import access, service, sheets, student_history
-from chalkline.modules.attendance.access import OFFICE_ROLES, READER_ROLES
 from chalkline.modules.attendance.feed_events import create_absence_events
 from chalkline.modules.attendance.schemas import (
     AttendanceOverviewResponse,
@@ -36,26 +35,26 @@ blueprint = create_blueprint("attendance")
 
 
 @blueprint.get("/attendance/roster", responses={200: AttendanceRosterResponse})
-@require_roles(*READER_ROLES)
+@require_roles(Role.TEACHER, Role.OFFICER, Role.ADMIN)
 def get_attendance_roster() -> AttendanceRosterResponse:
     return sheets.get_roster(get_current_user())
 
 
 @blueprint.get("/attendance/<date>/overview", responses={200: AttendanceOverviewResponse})
-@require_roles(*READER_ROLES)
+@require_roles(Role.TEACHER, Role.OFFICER, Role.ADMIN)
 def get_attendance_overview(path: DatePath) -> AttendanceOverviewResponse:
     return sheets.get_overview(get_current_user(), path.date)
 
 
 @blueprint.get(SHEET_RULE, responses={200: AttendanceSheetResponse})
-@require_roles(*READER_ROLES)
+@require_roles(Role.TEACHER, Role.OFFICER, Role.ADMIN)
 def get_attendance_sheet(path: SheetPath) -> AttendanceSheetResponse:
     school_class = access.get_readable_sheet_class(get_current_user(), path.class_id)
     return sheets.get_sheet(school_class, path.date)
 
 
 @blueprint.post(f"{SHEET_RULE}/submit", responses={200: AttendanceSheetResponse})
-@require_roles(*READER_ROLES)
+@require_roles(Role.TEACHER, Role.OFFICER, Role.ADMIN)
 def submit_attendance(path: SheetPath, body: SubmitAttendanceRequest) -> AttendanceSheetResponse:
     user = get_current_user()
     school_class = access.get_writable_sheet_class(user, path.class_id)
@@ -86,7 +85,7 @@ def reopen_attendance(path: SheetPath) -> AttendanceSheetResponse:
 
 
 @blueprint.post("/attendance/late-arrivals", responses={204: None})
-@require_roles(*OFFICE_ROLES)
+@require_roles(Role.OFFICER, Role.ADMIN)
 def record_late_arrival(body: LateArrivalRequest) -> None:
     user = get_current_user()
     student = get_readable_student(user, body.student_id)
@@ -96,7 +95,7 @@ def record_late_arrival(body: LateArrivalRequest) -> None:
 
 
 @blueprint.get("/students/<uuid:student_id>/today", responses={200: StudentTodayResponse})
-@require_roles(*READER_ROLES)
+@require_roles(Role.TEACHER, Role.OFFICER, Role.ADMIN)
 def get_student_today(path: StudentPath) -> StudentTodayResponse:
     user = get_current_user()
     student = get_readable_student(user, path.student_id)
@@ -104,7 +103,7 @@ def get_student_today(path: StudentPath) -> StudentTodayResponse:
 
 
 @blueprint.get("/students/<uuid:student_id>/attendance", responses={200: StudentAttendanceResponse})
-@require_roles(*READER_ROLES)
+@require_roles(Role.TEACHER, Role.OFFICER, Role.ADMIN)
 def get_student_attendance(path: StudentPath, query: MonthQuery) -> StudentAttendanceResponse:
     student = get_readable_student(get_current_user(), path.student_id)
     return student_history.get_student_attendance(student, query.date)

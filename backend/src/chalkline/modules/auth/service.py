@@ -1,6 +1,5 @@
 import secrets
 from datetime import timedelta
-from hashlib import sha256
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, delete, select
@@ -13,6 +12,7 @@ from chalkline.infra.tenancy import set_tenant
 from chalkline.modules.auth import passwords, rate_limit
 from chalkline.modules.auth.models import AuthSession, SocketConnection
 from chalkline.modules.auth.schemas import ChangePasswordRequest, SignInRequest
+from chalkline.modules.auth.tokens import hash_secret
 from chalkline.modules.schools.access import find_school_by_code
 from chalkline.modules.schools.models import School
 from chalkline.modules.users.access import find_user_by_username
@@ -52,7 +52,7 @@ def create_auth_session(user: User) -> tuple[AuthSession, str]:
     auth_session = AuthSession(
         school_id=user.school_id,
         user_id=user.id,
-        refresh_token_hash=_hash_refresh_token(refresh_token),
+        refresh_token_hash=hash_secret(refresh_token),
         expires_at=get_current_time() + REFRESH_TOKEN_LIFETIME,
     )
     get_session().add(auth_session)
@@ -70,7 +70,7 @@ def extend_auth_session(refresh_token: str) -> AuthSession:
         select(AuthSession)
         .join(User, User.id == AuthSession.user_id)
         .where(
-            AuthSession.refresh_token_hash == _hash_refresh_token(refresh_token),
+            AuthSession.refresh_token_hash == hash_secret(refresh_token),
             AuthSession.expires_at > now,
             User.is_active,
         )
@@ -105,7 +105,7 @@ def reset_password(user: User) -> str:
 
 
 def revoke_refresh_token(refresh_token: str) -> None:
-    _revoke_sessions(AuthSession.refresh_token_hash == _hash_refresh_token(refresh_token))
+    _revoke_sessions(AuthSession.refresh_token_hash == hash_secret(refresh_token))
 
 
 def revoke_user_sessions(user_id: UUID) -> None:
@@ -137,7 +137,3 @@ def _disconnect_sockets(condition: ColumnElement[bool]) -> None:
 
 def _get_school_code(user: User) -> str:
     return get_session().get_one(School, user.school_id).code
-
-
-def _hash_refresh_token(refresh_token: str) -> bytes:
-    return sha256(refresh_token.encode()).digest()

@@ -1,7 +1,8 @@
-"""Access tokens: signed, short-lived references to an `AuthSession`."""
+"""Signs access tokens, which refer to an `AuthSession`, and hashes long-lived secrets."""
 
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
+from hashlib import sha256
 from uuid import UUID
 
 import jwt
@@ -35,6 +36,11 @@ def decode_access_token(access_token: str) -> AccessTokenClaims:
     except jwt.InvalidTokenError:
         raise UnauthorizedError from None
     return AccessTokenClaims(UUID(claims["sid"]), datetime.fromtimestamp(claims["exp"], UTC))
+
+
+def hash_secret(secret: str) -> bytes:
+    """Hash a refresh token or an integration key. Its 256 random bits need no slow hash."""
+    return sha256(secret.encode()).digest()
 
 
 def _load_signing_key() -> jwt.Key:

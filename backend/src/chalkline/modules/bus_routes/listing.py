@@ -3,11 +3,11 @@
 from sqlalchemy import and_, select
 
 from chalkline.common.current_user import Role
-from chalkline.common.pagination import Page, PageQuery, fetch_page
+from chalkline.common.pagination import PageQuery, fetch_page
 from chalkline.infra.database import fetch_rows
 from chalkline.modules.bus_routes.access import ROUTE_STOP_IDS, list_route_stops
 from chalkline.modules.bus_routes.models import Route
-from chalkline.modules.bus_routes.schemas import RouteResponse, StopResponse
+from chalkline.modules.bus_routes.schemas import RoutePage, RouteResponse, StopResponse
 from chalkline.modules.students.access import list_active_students, select_student_count
 from chalkline.modules.students.models import Student
 from chalkline.modules.users.access import build_active_role_condition
@@ -29,11 +29,12 @@ SELECT_ROUTES = (
 )
 
 
-def list_routes(query: PageQuery) -> Page:
-    return fetch_page(SELECT_ROUTES, query, [Route.name, Route.id])
+def list_routes(query: PageQuery) -> RoutePage:
+    page = fetch_page(SELECT_ROUTES, query, [Route.name, Route.id])
+    return RoutePage.model_validate(page)
 
 
-def get_route_details(route: Route) -> RouteResponse:
+def serialize_route(route: Route) -> RouteResponse:
     [row] = fetch_rows(SELECT_ROUTES.where(Route.id == route.id))
     return RouteResponse(
         **row,

@@ -24,13 +24,13 @@ blueprint = create_blueprint("bus_routes")
 @blueprint.get("/routes", responses={200: RoutePage})
 @require_roles(Role.ADMIN)
 def list_routes(query: PageQuery) -> RoutePage:
-    return RoutePage.model_validate(listing.list_routes(query))
+    return listing.list_routes(query)
 
 
 @blueprint.get("/routes/<uuid:route_id>", responses={200: RouteResponse})
 @require_roles(Role.ADMIN)
 def get_route(path: RoutePath) -> RouteResponse:
-    return listing.get_route_details(access.get_route(path.route_id))
+    return listing.serialize_route(access.get_route(path.route_id))
 
 
 @blueprint.post("/routes", responses={200: RouteResponse})
@@ -39,7 +39,7 @@ def get_route(path: RoutePath) -> RouteResponse:
 def create_route(body: RouteRequest) -> RouteResponse:
     route = Route()
     service.save_route(route, body, actor_id=get_current_user().id)
-    return listing.get_route_details(route)
+    return listing.serialize_route(route)
 
 
 @blueprint.put("/routes/<uuid:route_id>", responses={200: RouteResponse})
@@ -48,7 +48,7 @@ def create_route(body: RouteRequest) -> RouteResponse:
 def update_route(path: RoutePath, body: RouteRequest) -> RouteResponse:
     route = access.get_route(path.route_id)
     service.save_route(route, body, actor_id=get_current_user().id)
-    return listing.get_route_details(route)
+    return listing.serialize_route(route)
 
 
 @blueprint.delete("/routes/<uuid:route_id>", responses={200: DeletionResponse})

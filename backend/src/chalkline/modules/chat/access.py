@@ -36,20 +36,19 @@ def get_readable_conversation(user: CurrentUser, conversation_id: UUID) -> Conve
     return _get_conversation(SELECT_CONVERSATION, user, conversation_id)
 
 
-def get_writable_conversation(user: CurrentUser, conversation_id: UUID) -> Conversation:
-    """Return the conversation with its row locked."""
+def lock_writable_conversation(user: CurrentUser, conversation_id: UUID) -> Conversation:
     return _get_conversation(LOCK_CONVERSATION, user, conversation_id)
 
 
-def get_writable_group(user: CurrentUser, conversation_id: UUID) -> Conversation:
-    conversation = get_writable_conversation(user, conversation_id)
+def lock_writable_group(user: CurrentUser, conversation_id: UUID) -> Conversation:
+    conversation = lock_writable_conversation(user, conversation_id)
     if conversation.kind is not ConversationKind.GROUP:
         raise NotFoundError
     return conversation
 
 
-def get_managed_group(user: CurrentUser, conversation_id: UUID) -> Conversation:
-    group = get_writable_group(user, conversation_id)
+def lock_managed_group(user: CurrentUser, conversation_id: UUID) -> Conversation:
+    group = lock_writable_group(user, conversation_id)
     if not can_manage_group(user, group, list_members(group.id)):
         raise ForbiddenError("Only the person who created this group can change it.")
     return group

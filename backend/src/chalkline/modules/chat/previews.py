@@ -1,8 +1,8 @@
 """The line that represents a message in the conversation list and in a notice."""
 
+from chalkline.common.text import truncate_text
 from chalkline.modules.attachments.schemas import AttachmentResponse
 from chalkline.modules.chat.schemas import MessageContent
-from chalkline.modules.notices.service import truncate_text
 
 MAX_PREVIEW_LENGTH = 120
 

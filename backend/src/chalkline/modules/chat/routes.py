@@ -4,7 +4,7 @@ from chalkline.common.errors import FieldError, NotFoundError
 from chalkline.common.pagination import PageQuery
 from chalkline.common.search import SearchQuery
 from chalkline.modules.auth.access import require_roles, require_staff
-from chalkline.modules.chat import access, conversations, groups, queries
+from chalkline.modules.chat import access, conversations, groups, listing
 from chalkline.modules.chat.schemas import (
     AddMembersRequest,
     ConversationPage,
@@ -20,7 +20,7 @@ from chalkline.modules.chat.schemas import (
     RenameGroupRequest,
 )
 from chalkline.modules.students.contacts import can_message_guardian
-from chalkline.modules.users.access import TEACHING_ROLES, find_active_user
+from chalkline.modules.users.access import find_active_user
 
 CONVERSATION_RULE = "/conversations/<uuid:conversation_id>"
 
@@ -31,14 +31,14 @@ blueprint = create_blueprint("chat")
 @require_staff
 def list_conversations(query: PageQuery) -> ConversationPage:
     """List the caller's conversations that have a message, most recently active first."""
-    return queries.list_conversations(get_current_user(), query)
+    return listing.list_conversations(get_current_user(), query)
 
 
 @blueprint.get("/guardian-contacts", responses={200: GuardianContactPage})
 @require_staff
 def list_guardian_contacts(query: SearchQuery) -> GuardianContactPage:
     """List the guardians whom the caller may message. `search` also matches their students."""
-    return queries.list_guardian_contacts(get_current_user(), query)
+    return listing.list_guardian_contacts(get_current_user(), query)
 
 
 @blueprint.post("/conversations/direct", responses={200: ConversationResponse})
@@ -51,7 +51,7 @@ def open_direct_chat(body: OpenDirectChatRequest) -> ConversationResponse:
     if find_active_user(body.user_id, *Role) is None:
         raise NotFoundError
     conversation = conversations.open_direct_chat(user.school_id, user.id, body.user_id)
-    return queries.serialize_conversation(user, conversation)
+    return listing.serialize_conversation(user, conversation)
 
 
 @blueprint.post("/conversations/guardian", responses={200: ConversationResponse})
@@ -62,14 +62,14 @@ def open_guardian_chat(body: OpenGuardianChatRequest) -> ConversationResponse:
     if not can_message_guardian(user.id, body.guardian_id):
         raise NotFoundError
     [thread] = conversations.open_guardian_threads(user.school_id, user.id, [body.guardian_id])
-    return queries.serialize_conversation(user, thread)
+    return listing.serialize_conversation(user, thread)
 
 
 @blueprint.post("/conversations/group", responses={200: ConversationResponse})
-@require_roles(*TEACHING_ROLES)
+@require_roles(Role.TEACHER, Role.ADMIN)
 def create_group(body: CreateGroupRequest) -> ConversationResponse:
     user = get_current_user()
-    return queries.serialize_conversation(user, groups.create_group(user, body))
+    return listing.serialize_conversation(user, groups.create_group(user, body))
 
 
 @blueprint.get(CONVERSATION_RULE, responses={200: ConversationResponse})
@@ -77,7 +77,7 @@ def create_group(body: CreateGroupRequest) -> ConversationResponse:
 def get_conversation(path: ConversationPath) -> ConversationResponse:
     user = get_current_user()
     conversation = access.get_readable_conversation(user, path.conversation_id)
-    return queries.serialize_conversation(user, conversation)
+    return listing.serialize_conversation(user, conversation)
 
 
 @blueprint.get(f"{CONVERSATION_RULE}/messages", responses={200: MessagePage})
@@ -85,21 +85,21 @@ def get_conversation(path: ConversationPath) -> ConversationResponse:
 def list_messages(path: ConversationPath, query: MessageQuery) -> MessagePage:
     """List the newest messages, or those next to the sequence `after` or `before`."""
     conversation = access.get_readable_conversation(get_current_user(), path.conversation_id)
-    return queries.list_messages(conversation, query)
+    return listing.list_messages(conversation, query)
 
 
 @blueprint.put(f"{CONVERSATION_RULE}/name", responses={204: None})
 @require_staff
 def rename_group(path: ConversationPath, body: RenameGroupRequest) -> None:
     user = get_current_user()
-    groups.rename_group(user, access.get_managed_group(user, path.conversation_id), body.name)
+    groups.rename_group(user, access.lock_managed_group(user, path.conversation_id), body.name)
 
 
 @blueprint.post(f"{CONVERSATION_RULE}/members", responses={204: None})
 @require_staff
 def add_group_members(path: ConversationPath, body: AddMembersRequest) -> None:
     user = get_current_user()
-    groups.add_members(user, access.get_managed_group(user, path.conversation_id), body.member_ids)
+    groups.add_members(user, access.lock_managed_group(user, path.conversation_id), body.member_ids)
 
 
 @blueprint.delete(f"{CONVERSATION_RULE}/members/<uuid:user_id>", responses={204: None})
@@ -107,5 +107,7 @@ def add_group_members(path: ConversationPath, body: AddMembersRequest) -> None:
 def remove_group_member(path: MemberPath) -> None:
     """Remove a member. Any member may remove themselves."""
     user = get_current_user()
-    get_group = access.get_writable_group if path.user_id == user.id else access.get_managed_group
-    groups.remove_member(user, get_group(user, path.conversation_id), path.user_id)
+    lock_group = (
+        access.lock_writable_group if path.user_id == user.id else access.lock_managed_group
+    )
+    groups.remove_member(user, lock_group(user, path.conversation_id), path.user_id)

@@ -11,7 +11,7 @@ from chalkline.infra.database import get_session
 from chalkline.infra.socket_server import emit_after_commit, get_user_room
 from chalkline.modules.attachments.schemas import AttachmentResponse
 from chalkline.modules.attachments.service import serialize_attachments, set_attachments
-from chalkline.modules.chat import access, conversations, queries
+from chalkline.modules.chat import access, conversations, listing
 from chalkline.modules.chat.models import Conversation, Message, MessageKind
 from chalkline.modules.chat.previews import format_preview
 from chalkline.modules.chat.schemas import MessageContent, MessageResponse, SendMessageRequest
@@ -35,7 +35,7 @@ def send_staff_message(
     user: CurrentUser, conversation: Conversation, request: SendMessageRequest
 ) -> MessageResponse:
     """Post `request`, or return the stored message if its `client_id` was already sent."""
-    if repeats := queries.load_messages(conversation.id, Message.client_id == request.client_id):
+    if repeats := listing.load_messages(conversation.id, Message.client_id == request.client_id):
         if repeats[0].sender_id != user.id:
             raise ValidationError(
                 f"clientId {request.client_id} belongs to another sender.", code="client_id_reused"

@@ -26,7 +26,7 @@ def leave_conversation(payload: ConversationReference) -> None:
 @define_client_event(*Role)
 def send_message(payload: SendMessageRequest) -> MessageResponse:
     user = get_current_user()
-    conversation = access.get_writable_conversation(user, payload.conversation_id)
+    conversation = access.lock_writable_conversation(user, payload.conversation_id)
     return service.send_staff_message(user, conversation, payload)
 
 

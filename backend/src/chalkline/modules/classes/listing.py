@@ -51,7 +51,7 @@ def list_classes(user: CurrentUser, query: ClassQuery) -> ClassPage:
     return ClassPage(items=items, next_cursor=page.next_cursor)
 
 
-def get_class_roster(user: CurrentUser, school_class: SchoolClass) -> ClassRosterResponse:
+def serialize_class_roster(user: CurrentUser, school_class: SchoolClass) -> ClassRosterResponse:
     [row] = fetch_rows(_select_classes(user).where(SchoolClass.id == school_class.id))
     students = list_active_students(Student.class_id == school_class.id)
     return ClassRosterResponse(**dict(_serialize_class(user, row)), students=students)

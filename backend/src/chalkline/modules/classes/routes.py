@@ -37,7 +37,7 @@ def list_own_rosters(query: PageQuery) -> ClassRosterPage:
 @require_roles(Role.TEACHER, Role.OFFICER, Role.ADMIN)
 def get_class(path: ClassPath) -> ClassRosterResponse:
     user = get_current_user()
-    return listing.get_class_roster(user, access.get_readable_class(user, path.class_id))
+    return listing.serialize_class_roster(user, access.get_readable_class(user, path.class_id))
 
 
 @blueprint.post("/classes", responses={200: ClassRosterResponse})
@@ -47,7 +47,7 @@ def create_class(body: ClassRequest) -> ClassRosterResponse:
     admin = get_current_user()
     school_class = SchoolClass()
     service.save_class(school_class, admin, body)
-    return listing.get_class_roster(admin, school_class)
+    return listing.serialize_class_roster(admin, school_class)
 
 
 @blueprint.put("/classes/<uuid:class_id>", responses={200: ClassRosterResponse})
@@ -57,7 +57,7 @@ def update_class(path: ClassPath, body: ClassRequest) -> ClassRosterResponse:
     admin = get_current_user()
     school_class = access.get_teaching_class(admin, path.class_id)
     service.save_class(school_class, admin, body)
-    return listing.get_class_roster(admin, school_class)
+    return listing.serialize_class_roster(admin, school_class)
 
 
 @blueprint.put("/classes/<uuid:class_id>/status", responses={204: None})

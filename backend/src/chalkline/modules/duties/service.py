@@ -1,61 +1,19 @@
 from datetime import date, timedelta
 from uuid import uuid4
 
-from sqlalchemy import delete, select
+from sqlalchemy import delete
 
 from chalkline.common.clock import get_school_date
 from chalkline.common.current_user import CurrentUser, Role
 from chalkline.common.errors import FieldError, ValidationError
-from chalkline.common.pagination import fetch_page
-from chalkline.infra.database import fetch_rows, get_session
+from chalkline.infra.database import get_session
 from chalkline.modules.duties.models import Duty
-from chalkline.modules.duties.schemas import (
-    CreateDutiesRequest,
-    DutyPage,
-    DutyQuery,
-    DutyResponse,
-    UpdateDutyRequest,
-)
+from chalkline.modules.duties.schemas import CreateDutiesRequest, UpdateDutyRequest
 from chalkline.modules.notices.models import NoticeCategory
 from chalkline.modules.notices.service import DeepLink, send_notice
 from chalkline.modules.users.access import find_active_user
-from chalkline.modules.users.models import User
 
 MAX_SERIES_DURATION = timedelta(days=366)
-SELECT_DUTIES = select(
-    Duty.id,
-    Duty.officer_id,
-    User.display_name.label("officer_name"),
-    Duty.date,
-    Duty.place,
-    Duty.start_time,
-    Duty.end_time,
-    Duty.done,
-    Duty.series_id,
-).join_from(Duty, User)
-
-
-def list_duties(user: CurrentUser, query: DutyQuery) -> DutyPage:
-    today = get_school_date(user.time_zone)
-    periods = {
-        "today": Duty.date == today,
-        "upcoming": Duty.date >= today,
-        "past": Duty.date < today,
-    }
-    statement = SELECT_DUTIES.where(periods[query.period])
-    if query.own_only or not user.has_role(Role.ADMIN):
-        statement = statement.where(Duty.officer_id == user.id)
-    page = fetch_page(
-        statement,
-        query,
-        [Duty.date, Duty.start_time, Duty.id],
-        is_descending=query.period == "past",
-    )
-    return DutyPage.model_validate(page)
-
-
-def serialize_duty(duty: Duty) -> DutyResponse:
-    return DutyResponse.model_validate(fetch_rows(SELECT_DUTIES.where(Duty.id == duty.id))[0])
 
 
 def create_duties(admin: CurrentUser, request: CreateDutiesRequest) -> Duty:

@@ -1,10 +1,16 @@
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import AfterValidator, Field
+from pydantic import Field
 
 from chalkline.common.pagination import PageResponse
-from chalkline.common.schemas import RequestSchema, Schema, SchoolTimestamp, constrain_text
+from chalkline.common.schemas import (
+    RequestSchema,
+    Schema,
+    SchoolTimestamp,
+    constrain_text,
+    require_unique_items,
+)
 from chalkline.modules.exams.schemas import (
     MAX_QUESTION_COUNT,
     AttemptStatus,
@@ -28,17 +34,11 @@ class AnswerRequest(RequestSchema):
     )
 
 
-def _validate_unique_questions(answers: list[AnswerRequest]) -> list[AnswerRequest]:
-    if len({answer.question_id for answer in answers}) < len(answers):
-        raise ValueError("answers repeats a questionId.")
-    return answers
-
-
 class SaveAttemptRequest(RequestSchema):
     answers: Annotated[
         list[AnswerRequest],
         Field(max_length=MAX_QUESTION_COUNT, description="Replaces all saved answers."),
-        AfterValidator(_validate_unique_questions),
+        require_unique_items("question_id", message="answers repeats a questionId."),
     ]
     is_final: bool = Field(description="If true, the attempt ends now.")
 

@@ -11,6 +11,14 @@ from chalkline.modules.classes.access import (
 from chalkline.modules.exam_schedules.models import ExamSchedule
 
 
+def get_readable_schedule(user: CurrentUser, schedule_id: UUID) -> ExamSchedule:
+    schedule = get_session().get(ExamSchedule, schedule_id)
+    if schedule is None:
+        raise NotFoundError
+    get_teaching_class(user, schedule.class_id)
+    return schedule
+
+
 def lock_deletable_schedule(user: CurrentUser, schedule_id: UUID) -> ExamSchedule:
     """Return a schedule for its uploader, the homeroom teacher or an admin."""
     schedule = get_session().get(ExamSchedule, schedule_id, with_for_update=True)

@@ -4,7 +4,7 @@ from chalkline.common.pagination import PageQuery
 from chalkline.modules.auth.access import require_roles
 from chalkline.modules.classes.access import build_teaching_condition
 from chalkline.modules.coursework.access import get_requested_class
-from chalkline.modules.exam_schedules import access, service
+from chalkline.modules.exam_schedules import access, listing, service
 from chalkline.modules.exam_schedules.models import ExamSchedule
 from chalkline.modules.exam_schedules.schemas import (
     CreateExamSchedulesRequest,
@@ -25,7 +25,7 @@ def list_exam_schedules(query: ExamScheduleQuery) -> ExamSchedulePage:
     conditions = [build_teaching_condition(get_current_user(), ExamSchedule.class_id)]
     if query.class_id:
         conditions.append(ExamSchedule.class_id == query.class_id)
-    return service.list_schedules(query, *conditions)
+    return listing.list_schedules(query, *conditions)
 
 
 @blueprint.post("/exam-schedules", responses={200: ExamSchedulePage})
@@ -39,7 +39,8 @@ def create_exam_schedules(body: CreateExamSchedulesRequest) -> ExamSchedulePage:
 @blueprint.get("/exam-schedules/<uuid:schedule_id>", responses={200: ExamScheduleResponse})
 @require_roles(Role.TEACHER, Role.ADMIN)
 def get_exam_schedule(path: ExamSchedulePath) -> ExamScheduleResponse:
-    return service.load_readable_schedule(get_current_user(), path.schedule_id)
+    schedule = access.get_readable_schedule(get_current_user(), path.schedule_id)
+    return listing.serialize_schedule(schedule)
 
 
 @blueprint.delete("/exam-schedules/<uuid:schedule_id>", responses={204: None})
@@ -52,4 +53,4 @@ def delete_exam_schedule(path: ExamSchedulePath) -> None:
 @require_integration_key
 def list_student_exam_schedules(path: GuardianStudentPath, query: PageQuery) -> ExamSchedulePage:
     student = get_linked_student(path.guardian_id, path.student_id)
-    return service.list_schedules(query, ExamSchedule.class_id == student.class_id)
+    return listing.list_schedules(query, ExamSchedule.class_id == student.class_id)

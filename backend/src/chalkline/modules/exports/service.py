@@ -19,13 +19,13 @@ from chalkline.modules.exports.schemas import DateRangeQuery
 from chalkline.modules.marks.listing import load_mark_sheet
 from chalkline.modules.marks.rules import calculate_average
 from chalkline.modules.students.models import Student
-from chalkline.modules.trips.models import Rider, Trip, TripDirection, TripEvent
+from chalkline.modules.trips.guardians import DIRECTION_NAMES
+from chalkline.modules.trips.models import Rider, Trip, TripEvent
 from chalkline.modules.users.models import User
 
 MAX_RANGE = timedelta(days=366)
 MAX_ATTENDANCE_RECORD_COUNT = 200_000
 MAX_TRIP_EVENT_COUNT = 50_000
-DIRECTION_NAMES = {TripDirection.AM: "Morning", TripDirection.PM: "Afternoon"}
 TRIP_EVENT_HEADINGS = [
     "Date",
     "Time",
@@ -121,7 +121,8 @@ def build_trip_event_table(user: CurrentUser, query: DateRangeQuery) -> TableRow
         statement.order_by(TripEvent.at)
     ):
         local_time = convert_to_school_time(event.at, user.time_zone).replace(microsecond=0)
-        trip_cells = [local_time.date(), local_time.time(), route_name, DIRECTION_NAMES[direction]]
+        direction_name = DIRECTION_NAMES[direction].capitalize()
+        trip_cells = [local_time.date(), local_time.time(), route_name, direction_name]
         mark_cells = [event.kind.capitalize(), driver_name, "Yes" if event.voided_at else None]
         rows.append([*trip_cells, *rider_cells, *mark_cells, event.lat, event.lng])
     return rows

@@ -8,17 +8,9 @@ from sqlalchemy import BigInteger, DateTime, bindparam, func, select, true
 from sqlalchemy.dialects.postgresql import JSONB, Insert, insert
 
 from chalkline.common.clock import get_current_time
-from chalkline.infra.database import fetch_rows, get_session, run_before_commit
-from chalkline.modules.attachments.service import serialize_attachments
-from chalkline.modules.chat.models import Message
+from chalkline.infra.database import get_session, run_before_commit
 from chalkline.modules.feed.models import FeedCounter, FeedEntry
-from chalkline.modules.feed.schemas import (
-    FeedEntryResponse,
-    FeedEvent,
-    FeedPage,
-    FeedQuery,
-    MessageFeedEvent,
-)
+from chalkline.modules.feed.schemas import FeedEvent
 
 
 def _build_append_statement() -> Insert:
@@ -62,22 +54,6 @@ def append_feed_events(school_id: UUID, events: Iterable[FeedEvent]) -> None:
         pending_events[school_id] = []
         run_before_commit(partial(_store_pending_events, school_id))
     pending_events[school_id].extend(event.model_dump(mode="json") for event in events)
-
-
-def list_feed_entries(query: FeedQuery) -> FeedPage:
-    rows = fetch_rows(
-        select(FeedEntry.sequence, FeedEntry.created_at, FeedEntry.event)
-        .where(FeedEntry.sequence > query.cursor)
-        .order_by(FeedEntry.sequence)
-        .limit(query.limit)
-    )
-    entries = [FeedEntryResponse.model_validate(row) for row in rows]
-    # Signed URLs expire, so a stored event has no attachments.
-    messages = [item.event.message for item in entries if isinstance(item.event, MessageFeedEvent)]
-    attachments = serialize_attachments(Message, [message.id for message in messages])
-    for message in messages:
-        message.attachments = attachments[message.id]
-    return FeedPage(items=entries, next_cursor=entries[-1].sequence if entries else query.cursor)
 
 
 def _store_pending_events(school_id: UUID) -> None:

@@ -1,6 +1,6 @@
 from flask import Response
 
-from chalkline.common.application import create_blueprint, limit_body_size
+from chalkline.common.application import create_blueprint, limit_upload_size
 from chalkline.common.current_user import Role, get_current_user
 from chalkline.common.idempotency import skip_idempotency
 from chalkline.common.setup_lock import hold_setup_lock
@@ -10,10 +10,7 @@ from chalkline.modules.imports import service
 from chalkline.modules.imports.schemas import ImportForm, ImportPath, ImportQuery, ImportResponse
 from chalkline.modules.imports.tables import MAX_FILE_BYTES
 
-MULTIPART_OVERHEAD_BYTES = 64 * 1024
-
 blueprint = create_blueprint("imports")
-limit_file_size = limit_body_size(MAX_FILE_BYTES + MULTIPART_OVERHEAD_BYTES)
 
 
 @blueprint.get("/imports/<kind>/template", responses={200: XLSX_RESPONSE})
@@ -25,7 +22,7 @@ def download_import_template(path: ImportPath) -> Response:
 @blueprint.post("/imports/<kind>/preview", responses={200: ImportResponse})
 @require_roles(Role.ADMIN)
 @skip_idempotency
-@limit_file_size
+@limit_upload_size(MAX_FILE_BYTES)
 def preview_import(path: ImportPath, query: ImportQuery, form: ImportForm) -> ImportResponse:
     """Report what `apply_import` would do with the same request, and change nothing."""
     return service.import_file(
@@ -36,7 +33,7 @@ def preview_import(path: ImportPath, query: ImportQuery, form: ImportForm) -> Im
 @blueprint.post("/imports/<kind>", responses={200: ImportResponse})
 @require_roles(Role.ADMIN)
 @skip_idempotency
-@limit_file_size
+@limit_upload_size(MAX_FILE_BYTES)
 @hold_setup_lock
 def apply_import(path: ImportPath, query: ImportQuery, form: ImportForm) -> ImportResponse:
     """Save every row that is not refused, in one transaction. A repetition changes nothing."""

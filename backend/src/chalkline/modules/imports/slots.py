@@ -22,7 +22,7 @@ from chalkline.modules.imports.schemas import RowOutcome
 from chalkline.modules.imports.time_parsing import WEEKDAY_NAMES, parse_time, parse_weekday
 from chalkline.modules.subjects.access import resolve_subject_names
 from chalkline.modules.subjects.models import normalize_subject_name
-from chalkline.modules.timetable.access import find_slots
+from chalkline.modules.timetable.listing import load_slots
 from chalkline.modules.timetable.models import TimetableSlot
 from chalkline.modules.timetable.rules import validate_slot
 from chalkline.modules.timetable.schemas import SlotRequest, SlotResponse
@@ -55,7 +55,7 @@ class SlotImporter:
         ):
             for name in [user.username, user.display_name]:
                 self._teachers[normalize_name(name)].add((user.id, user.display_name))
-        for slot in find_slots():
+        for slot in load_slots():
             self._index_slot(slot)
 
     def plan_row(self, row_number: int, values: RowValues) -> tuple[RowOutcome, str]:

@@ -9,7 +9,8 @@ from chalkline.common.access_rules import View, declare_access_rule
 from chalkline.common.current_user import set_current_school
 from chalkline.common.errors import NotFoundError, UnauthorizedError
 from chalkline.infra.database import get_session
-from chalkline.modules.integration.models import IntegrationKey, hash_secret
+from chalkline.modules.auth.tokens import hash_secret
+from chalkline.modules.integration.models import IntegrationKey
 from chalkline.modules.schools.models import School
 from chalkline.modules.students.models import Guardian, Student, StudentGuardian
 

@@ -1,15 +1,9 @@
 from datetime import datetime
-from hashlib import sha256
 
 from sqlalchemy import PrimaryKeyConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from chalkline.infra.tenancy import TenantModel
-
-
-def hash_secret(secret: str) -> bytes:
-    """A secret has 256 random bits, so a fast hash is sufficient."""
-    return sha256(secret.encode()).digest()
 
 
 class IntegrationKey(TenantModel):

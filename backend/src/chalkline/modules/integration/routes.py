@@ -1,20 +1,20 @@
 from uuid import uuid4
 
-from chalkline.common.application import create_blueprint, limit_body_size
+from chalkline.common.application import create_blueprint, limit_upload_size
 from chalkline.common.current_user import Role, get_current_user
 from chalkline.common.errors import FieldError
 from chalkline.common.idempotency import skip_idempotency
 from chalkline.common.pagination import PageQuery
 from chalkline.modules.attachments.schemas import AttachmentForm, AttachmentResponse
 from chalkline.modules.attachments.service import create_attachment, serialize_attachment
-from chalkline.modules.attachments.storage import MAX_UPLOAD_BODY_BYTES
+from chalkline.modules.attachments.storage import MAX_FILE_BYTES
 from chalkline.modules.auth.access import require_roles
 from chalkline.modules.chat.conversations import open_guardian_threads
 from chalkline.modules.chat.schemas import MessageResponse
 from chalkline.modules.chat.service import Sender, post_message
+from chalkline.modules.feed.listing import list_feed_entries
 from chalkline.modules.feed.schemas import FeedPage, FeedQuery
-from chalkline.modules.feed.service import list_feed_entries
-from chalkline.modules.integration import access, service
+from chalkline.modules.integration import access, listing, service
 from chalkline.modules.integration.access import require_integration_key
 from chalkline.modules.integration.schemas import (
     GUARDIAN_RULE,
@@ -61,7 +61,7 @@ def revoke_integration_key() -> None:
 @require_integration_key
 def list_linked_guardians(query: PageQuery) -> LinkedGuardianPage:
     """List the guardians who have an enrolled student, with those students."""
-    return service.list_guardians(query)
+    return listing.list_guardians(query)
 
 
 @blueprint.get(f"{GUARDIAN_STUDENT_RULE}/contacts", responses={200: StaffPage})
@@ -69,7 +69,7 @@ def list_linked_guardians(query: PageQuery) -> LinkedGuardianPage:
 def list_student_contacts(path: GuardianStudentPath, query: PageQuery) -> StaffPage:
     """List the staff members whom the guardian may message about the student."""
     student = access.get_linked_student(path.guardian_id, path.student_id)
-    return StaffPage.model_validate(service.list_student_contacts(student, query))
+    return listing.list_student_contacts(student, query)
 
 
 @blueprint.put(
@@ -77,7 +77,7 @@ def list_student_contacts(path: GuardianStudentPath, query: PageQuery) -> StaffP
 )
 @require_integration_key
 @skip_idempotency
-@limit_body_size(MAX_UPLOAD_BODY_BYTES)
+@limit_upload_size(MAX_FILE_BYTES)
 def upload_guardian_attachment(
     path: GuardianAttachmentPath, form: AttachmentForm
 ) -> AttachmentResponse:

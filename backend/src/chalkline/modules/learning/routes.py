@@ -2,7 +2,7 @@ from chalkline.common.application import create_blueprint
 from chalkline.common.current_user import Role, get_current_user
 from chalkline.common.pagination import PageQuery
 from chalkline.modules.auth.access import require_roles, require_staff
-from chalkline.modules.learning import access, awards, notices, progress, queries, service
+from chalkline.modules.learning import access, awards, listing, notices, progress, service
 from chalkline.modules.learning.models import Course, CourseProgress
 from chalkline.modules.learning.schemas import (
     AwardCertificateRequest,
@@ -32,7 +32,7 @@ blueprint = create_blueprint("learning")
 @blueprint.get("/courses", responses={200: CoursePage})
 @require_staff
 def list_courses(query: PageQuery) -> CoursePage:
-    return queries.list_published_courses(get_current_user().id, query)
+    return listing.list_published_courses(get_current_user().id, query)
 
 
 @blueprint.get("/courses/<uuid:course_id>", responses={200: CourseResponse})
@@ -43,8 +43,8 @@ def get_course(path: CoursePath) -> CourseResponse:
     course = access.get_published_course(path.course_id)
     return CourseResponse(
         course=CourseContentResponse.model_validate(course),
-        progress=queries.serialize_progress(course, progress.find_progress(course, user.id)),
-        certificate_id=queries.find_certificate_id(course, user.id),
+        progress=listing.serialize_progress(course, progress.find_progress(course, user.id)),
+        certificate_id=listing.find_certificate_id(course, user.id),
     )
 
 
@@ -54,7 +54,7 @@ def get_course(path: CoursePath) -> CourseResponse:
 )
 @require_staff
 def complete_course_lesson(path: CourseLessonPath) -> CourseStepResponse:
-    course = access.get_published_course(path.course_id, for_update=True)
+    course = access.lock_published_course(path.course_id)
     course_progress = progress.ensure_progress(course, get_current_user().id)
     progress.complete_lesson(course, course_progress, path.lesson_id)
     return _finish_step(course, course_progress)
@@ -63,7 +63,7 @@ def complete_course_lesson(path: CourseLessonPath) -> CourseStepResponse:
 @blueprint.post("/courses/<uuid:course_id>/quiz-attempts", responses={200: QuizResultResponse})
 @require_staff
 def submit_quiz(path: CoursePath, body: SubmitQuizRequest) -> QuizResultResponse:
-    course = access.get_published_course(path.course_id, for_update=True)
+    course = access.lock_published_course(path.course_id)
     course_progress = progress.ensure_progress(course, get_current_user().id)
     grade = progress.grade_quiz(course, course_progress, body)
     step = _finish_step(course, course_progress)
@@ -74,7 +74,7 @@ def submit_quiz(path: CoursePath, body: SubmitQuizRequest) -> QuizResultResponse
 @require_plus
 @require_staff
 def list_certificates(query: PageQuery) -> CertificatePage:
-    return queries.list_certificates(get_current_user().id, query)
+    return listing.list_certificates(get_current_user().id, query)
 
 
 @blueprint.get("/certificates/<uuid:certificate_id>", responses={200: CertificateResponse})
@@ -104,7 +104,7 @@ def list_badges() -> BadgePage:
 @blueprint.get("/managed-courses", responses={200: ManagedCoursePage})
 @require_roles(Role.ADMIN)
 def list_managed_courses(query: PageQuery) -> ManagedCoursePage:
-    return queries.list_managed_courses(query)
+    return listing.list_managed_courses(query)
 
 
 @blueprint.get("/managed-courses/<uuid:course_id>", responses={200: ManagedCourseResponse})
@@ -125,7 +125,7 @@ def create_course(body: SaveCourseRequest) -> ManagedCourseResponse:
 @require_roles(Role.ADMIN)
 def update_course(path: CoursePath, body: SaveCourseRequest) -> ManagedCourseResponse:
     admin = get_current_user()
-    course = access.get_course(path.course_id, for_update=True)
+    course = access.lock_course(path.course_id)
     service.update_course(course, body)
     awards.issue_earned_awards(admin.plan, progress.update_all_completions(course))
     notices.announce_first_publication(course, actor_id=admin.id)
@@ -135,13 +135,13 @@ def update_course(path: CoursePath, body: SaveCourseRequest) -> ManagedCourseRes
 @blueprint.delete("/managed-courses/<uuid:course_id>", responses={204: None})
 @require_roles(Role.ADMIN)
 def delete_course(path: CoursePath) -> None:
-    service.delete_course(access.get_course(path.course_id, for_update=True))
+    service.delete_course(access.lock_course(path.course_id))
 
 
 @blueprint.get("/managed-courses/<uuid:course_id>/progress", responses={200: StaffProgressPage})
 @require_roles(Role.ADMIN)
 def list_staff_progress(path: CoursePath, query: PageQuery) -> StaffProgressPage:
-    return queries.list_staff_progress(access.get_course(path.course_id), query)
+    return listing.list_staff_progress(access.get_course(path.course_id), query)
 
 
 def _finish_step(course: Course, course_progress: CourseProgress) -> CourseStepResponse:
@@ -150,7 +150,7 @@ def _finish_step(course: Course, course_progress: CourseProgress) -> CourseStepR
     if completes_course:
         awards.issue_earned_awards(user.plan, [user.id])
     return CourseStepResponse(
-        progress=queries.serialize_progress(course, course_progress),
-        certificate_id=queries.find_certificate_id(course, user.id),
+        progress=listing.serialize_progress(course, course_progress),
+        certificate_id=listing.find_certificate_id(course, user.id),
         completes_course=completes_course,
     )

@@ -1,10 +1,9 @@
 """Course editing."""
 
-from sqlalchemy import func, select
-
+from chalkline.common.constraints import delete_unless_referenced
 from chalkline.common.errors import ValidationError
 from chalkline.infra.database import get_session
-from chalkline.modules.learning.models import Course, CourseLesson, CourseProgress, QuizQuestion
+from chalkline.modules.learning.models import Course, CourseLesson, QuizQuestion
 from chalkline.modules.learning.schemas import CourseLessonRequest, SaveCourseRequest
 
 
@@ -40,12 +39,10 @@ def update_course(course: Course, request: SaveCourseRequest) -> None:
 
 
 def delete_course(course: Course) -> None:
-    session = get_session()
-    if session.scalar(select(func.count()).where(CourseProgress.course_id == course.id)):
+    if not delete_unless_referenced(course):
         raise ValidationError(
             "Staff have started this course. Unpublish it instead.", code="course_in_use"
         )
-    session.delete(course)
 
 
 def _replace_lessons(course: Course, requests: list[CourseLessonRequest]) -> None:

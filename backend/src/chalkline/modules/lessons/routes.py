@@ -6,7 +6,7 @@ from chalkline.modules.auth.access import require_roles
 from chalkline.modules.classes.access import get_teaching_class, get_writable_class
 from chalkline.modules.classes.models import SchoolClass
 from chalkline.modules.classes.schemas import ClassPath
-from chalkline.modules.lessons import access, service, weekly_plan
+from chalkline.modules.lessons import access, listing, service, weekly_plan
 from chalkline.modules.lessons.models import Lesson
 from chalkline.modules.lessons.schemas import (
     LessonPath,
@@ -18,19 +18,19 @@ from chalkline.modules.lessons.schemas import (
     PlanCopyResponse,
 )
 
+PLAN_RULE = "/classes/<uuid:class_id>/lesson-plans/<week_start>"
+
 blueprint = create_blueprint("lessons")
 
-PLAN_PATH = "/classes/<uuid:class_id>/lesson-plans/<week_start>"
 
-
-@blueprint.get(PLAN_PATH, responses={200: LessonPlanResponse})
+@blueprint.get(PLAN_RULE, responses={200: LessonPlanResponse})
 @require_roles(Role.TEACHER, Role.ADMIN)
 def get_lesson_plan(path: LessonPlanPath) -> LessonPlanResponse:
     """Return one week's daily lessons and weekly plan cells."""
     return _serialize_plan(get_teaching_class(get_current_user(), path.class_id), path.week_start)
 
 
-@blueprint.put(f"{PLAN_PATH}/cell", responses={200: LessonPlanResponse})
+@blueprint.put(f"{PLAN_RULE}/cell", responses={200: LessonPlanResponse})
 @require_roles(Role.TEACHER, Role.ADMIN)
 def save_plan_cell(path: LessonPlanPath, body: PlanCellRequest) -> LessonPlanResponse:
     school_class = get_writable_class(get_current_user(), path.class_id, body.subject)
@@ -38,7 +38,7 @@ def save_plan_cell(path: LessonPlanPath, body: PlanCellRequest) -> LessonPlanRes
     return _serialize_plan(school_class, path.week_start)
 
 
-@blueprint.post(f"{PLAN_PATH}/copy-previous", responses={200: PlanCopyResponse})
+@blueprint.post(f"{PLAN_RULE}/copy-previous", responses={200: PlanCopyResponse})
 @require_roles(Role.TEACHER, Role.ADMIN)
 def copy_previous_plan(path: LessonPlanPath) -> PlanCopyResponse:
     """Copy the previous week's cells into the empty cells of the caller's subjects."""
@@ -55,13 +55,13 @@ def create_lesson(path: ClassPath, body: LessonRequest) -> LessonResponse:
     school_class = get_writable_class(user, path.class_id, body.subject)
     lesson = Lesson(class_id=school_class.id, teacher_id=user.id)
     service.save_lesson(lesson, user, body)
-    return service.serialize_lesson(lesson)
+    return listing.serialize_lesson(lesson)
 
 
 @blueprint.get("/lessons/<uuid:lesson_id>", responses={200: LessonResponse})
 @require_roles(Role.TEACHER, Role.ADMIN)
 def get_lesson(path: LessonPath) -> LessonResponse:
-    return service.serialize_lesson(access.get_readable_lesson(get_current_user(), path.lesson_id))
+    return listing.serialize_lesson(access.get_readable_lesson(get_current_user(), path.lesson_id))
 
 
 @blueprint.put("/lessons/<uuid:lesson_id>", responses={200: LessonResponse})
@@ -71,7 +71,7 @@ def update_lesson(path: LessonPath, body: LessonRequest) -> LessonResponse:
     lesson = access.lock_writable_lesson(user, path.lesson_id)
     get_writable_class(user, lesson.class_id, body.subject)
     service.save_lesson(lesson, user, body)
-    return service.serialize_lesson(lesson)
+    return listing.serialize_lesson(lesson)
 
 
 @blueprint.delete("/lessons/<uuid:lesson_id>", responses={204: None})
@@ -82,6 +82,6 @@ def delete_lesson(path: LessonPath) -> None:
 
 def _serialize_plan(school_class: SchoolClass, week_start: date) -> LessonPlanResponse:
     return LessonPlanResponse(
-        lessons=service.list_lessons(school_class.id, week_start),
+        lessons=listing.list_lessons(school_class.id, week_start),
         cells=weekly_plan.list_cells(school_class, week_start),
     )

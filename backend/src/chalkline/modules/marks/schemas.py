@@ -6,7 +6,14 @@ from uuid import UUID
 from pydantic import AfterValidator, Field, PlainSerializer, WithJsonSchema
 
 from chalkline.common.pagination import PageResponse
-from chalkline.common.schemas import ActionTime, Name, PathSchema, RequestSchema, Schema
+from chalkline.common.schemas import (
+    ActionTime,
+    Name,
+    PathSchema,
+    RequestSchema,
+    Schema,
+    require_unique_items,
+)
 from chalkline.modules.marks.rules import PRECISION_MESSAGE, has_valid_precision
 
 MAX_SCORE_LIMIT = 10_000
@@ -48,17 +55,15 @@ class MarkChangeRequest(RequestSchema):
     previous_score: Score | None = Field(description="The score that the user saw and replaced.")
 
 
-def _validate_unique_cells(changes: list[MarkChangeRequest]) -> list[MarkChangeRequest]:
-    if len({(change.assessment_id, change.student_id) for change in changes}) < len(changes):
-        raise ValueError("changes repeats a pair of assessmentId and studentId.")
-    return changes
-
-
 class SaveMarksRequest(RequestSchema):
     changes: Annotated[
         list[MarkChangeRequest],
         Field(min_length=1, max_length=MAX_CHANGE_COUNT),
-        AfterValidator(_validate_unique_cells),
+        require_unique_items(
+            "assessment_id",
+            "student_id",
+            message="changes repeats a pair of assessmentId and studentId.",
+        ),
     ]
 
 

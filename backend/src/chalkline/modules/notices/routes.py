@@ -3,7 +3,7 @@ from chalkline.common.current_user import get_current_user
 from chalkline.common.idempotency import skip_idempotency
 from chalkline.common.pagination import PageQuery
 from chalkline.modules.auth.access import get_auth_session_id, require_staff
-from chalkline.modules.notices import preferences, service
+from chalkline.modules.notices import listing, preferences, service
 from chalkline.modules.notices.models import Notice
 from chalkline.modules.notices.push import PushToken, get_push_gateway
 from chalkline.modules.notices.schemas import (
@@ -22,13 +22,13 @@ blueprint = create_blueprint("notices")
 @require_staff
 def list_notices(query: PageQuery) -> NoticePage:
     """List the caller's notices, newest first."""
-    return service.list_notices(get_current_user().id, query)
+    return listing.list_notices(get_current_user().id, query)
 
 
 @blueprint.get("/notices/unread-count", responses={200: UnreadNoticeCountResponse})
 @require_staff
 def count_unread_notices() -> UnreadNoticeCountResponse:
-    return UnreadNoticeCountResponse(count=service.count_unread_notices(get_current_user().id))
+    return UnreadNoticeCountResponse(count=listing.count_unread_notices(get_current_user().id))
 
 
 @blueprint.post("/notices/read", responses={204: None})

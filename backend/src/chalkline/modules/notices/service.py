@@ -2,23 +2,23 @@ from collections.abc import Iterable
 from dataclasses import dataclass
 from uuid import UUID, uuid4
 
-from sqlalchemy import ColumnElement, func, select, update
+from sqlalchemy import ColumnElement, select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from chalkline.common.clock import get_current_time
-from chalkline.common.pagination import PageQuery, fetch_page
+from chalkline.common.text import truncate_text
 from chalkline.infra.database import fetch_rows, get_session
 from chalkline.infra.socket_server import emit_after_commit, get_user_room
+from chalkline.modules.notices.listing import RESPONSE_COLUMNS
 from chalkline.modules.notices.models import Notice, NoticeCategory, NoticePreferences
 from chalkline.modules.notices.preferences import is_silenced, serialize_preferences
-from chalkline.modules.notices.schemas import NoticeEvent, NoticePage, NoticeResponse
+from chalkline.modules.notices.schemas import NoticeEvent, NoticeResponse
 from chalkline.modules.schools.models import School
 from chalkline.modules.users.models import User
 
 # These bounds leave room for a long `url` in the 4,096 bytes of a push.
 MAX_TITLE_LENGTH = 100
 MAX_BODY_LENGTH = 240
-RESPONSE_COLUMNS = [getattr(Notice, name) for name in NoticeResponse.model_fields]
 
 
 @dataclass(frozen=True)
@@ -118,17 +118,6 @@ def list_recipients(user_ids: Iterable[UUID], category: NoticeCategory) -> list[
     ]
 
 
-def list_notices(user_id: UUID, query: PageQuery) -> NoticePage:
-    statement = select(*RESPONSE_COLUMNS).where(Notice.user_id == user_id)
-    page = fetch_page(statement, query, [Notice.created_at, Notice.id], is_descending=True)
-    return NoticePage.model_validate(page)
-
-
-def count_unread_notices(user_id: UUID) -> int:
-    statement = select(func.count(Notice.id)).where(Notice.user_id == user_id, ~Notice.is_read)
-    return get_session().execute(statement).scalar_one()
-
-
 def mark_notices_read(user_id: UUID, condition: ColumnElement[bool]) -> None:
     """Mark the notices of `user_id` that match `condition` as read, and cancel their pushes."""
     get_session().execute(
@@ -136,7 +125,3 @@ def mark_notices_read(user_id: UUID, condition: ColumnElement[bool]) -> None:
         .where(Notice.user_id == user_id, ~Notice.is_read, condition)
         .values(is_read=True, push_at=None)
     )
-
-
-def truncate_text(text: str, max_length: int) -> str:
-    return text if len(text) <= max_length else f"{text[: max_length - 1]}…"

@@ -6,7 +6,7 @@ from chalkline.modules.coursework.listing import build_list_condition
 from chalkline.modules.coursework.schemas import CourseworkQuery, PeriodQuery
 from chalkline.modules.integration.access import get_linked_student, require_integration_key
 from chalkline.modules.integration.schemas import GUARDIAN_STUDENT_RULE, GuardianStudentPath
-from chalkline.modules.online_classes import service
+from chalkline.modules.online_classes import listing, service
 from chalkline.modules.online_classes.models import OnlineClass
 from chalkline.modules.online_classes.schemas import (
     OnlineClassPage,
@@ -26,14 +26,14 @@ blueprint = create_blueprint("online_classes")
 @require_roles(Role.TEACHER, Role.ADMIN)
 def list_online_classes(query: CourseworkQuery) -> OnlineClassPage:
     condition = build_list_condition(get_current_user(), OnlineClass, query)
-    return service.list_online_classes(query, condition)
+    return listing.list_online_classes(query, condition)
 
 
 @blueprint.post("/online-classes", responses={200: OnlineClassResponse})
 @require_plus
 @require_roles(Role.TEACHER, Role.ADMIN)
 def create_online_class(body: OnlineClassRequest) -> OnlineClassResponse:
-    return service.serialize_online_class(service.create_online_class(get_current_user(), body))
+    return listing.serialize_online_class(service.create_online_class(get_current_user(), body))
 
 
 @blueprint.get(ONLINE_CLASS_RULE, responses={200: OnlineClassResponse})
@@ -41,7 +41,7 @@ def create_online_class(body: OnlineClassRequest) -> OnlineClassResponse:
 @require_roles(Role.TEACHER, Role.ADMIN)
 def get_online_class(path: OnlineClassPath) -> OnlineClassResponse:
     online_class = get_readable_coursework(get_current_user(), OnlineClass, path.online_class_id)
-    return service.serialize_online_class(online_class)
+    return listing.serialize_online_class(online_class)
 
 
 @blueprint.put(ONLINE_CLASS_RULE, responses={200: OnlineClassResponse})
@@ -51,7 +51,7 @@ def update_online_class(path: OnlineClassPath, body: OnlineClassRequest) -> Onli
     user = get_current_user()
     online_class = lock_writable_coursework(user, OnlineClass, path.online_class_id)
     service.update_online_class(online_class, user, body)
-    return service.serialize_online_class(online_class)
+    return listing.serialize_online_class(online_class)
 
 
 @blueprint.post(f"{ONLINE_CLASS_RULE}/cancel", responses={200: OnlineClassResponse})
@@ -61,7 +61,7 @@ def cancel_online_class(path: OnlineClassPath) -> OnlineClassResponse:
     """Cancel an online class. It stays listed, so that families see the cancellation."""
     online_class = lock_writable_coursework(get_current_user(), OnlineClass, path.online_class_id)
     service.cancel_online_class(online_class)
-    return service.serialize_online_class(online_class)
+    return listing.serialize_online_class(online_class)
 
 
 @blueprint.get(f"{GUARDIAN_STUDENT_RULE}/online-classes", responses={200: OnlineClassPage})
@@ -69,4 +69,4 @@ def cancel_online_class(path: OnlineClassPath) -> OnlineClassResponse:
 @require_integration_key
 def list_student_online_classes(path: GuardianStudentPath, query: PeriodQuery) -> OnlineClassPage:
     student = get_linked_student(path.guardian_id, path.student_id)
-    return service.list_online_classes(query, OnlineClass.class_id == student.class_id)
+    return listing.list_online_classes(query, OnlineClass.class_id == student.class_id)

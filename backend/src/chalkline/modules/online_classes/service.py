@@ -1,45 +1,14 @@
-"""Online classes. An `OnlineClass` argument that is to change must be locked."""
+"""Changes online classes. An existing `OnlineClass` argument must be locked."""
 
 from datetime import UTC, timedelta
-
-from sqlalchemy import ColumnElement, case
 
 from chalkline.common.clock import get_current_time
 from chalkline.common.current_user import CurrentUser
 from chalkline.common.errors import ValidationError
-from chalkline.infra.database import fetch_rows, get_session
-from chalkline.modules.coursework.listing import fetch_period_page, select_coursework
-from chalkline.modules.coursework.schemas import PeriodQuery
+from chalkline.infra.database import get_session
 from chalkline.modules.coursework.service import set_coursework_fields, validate_future_time
 from chalkline.modules.online_classes.models import OnlineClass
-from chalkline.modules.online_classes.schemas import (
-    OnlineClassPage,
-    OnlineClassRequest,
-    OnlineClassResponse,
-)
-
-SELECT_ONLINE_CLASSES = select_coursework(OnlineClass).add_columns(
-    OnlineClass.starts_at,
-    OnlineClass.ends_at,
-    OnlineClass.duration_min,
-    case((~OnlineClass.is_cancelled, OnlineClass.meeting_url)).label("meeting_url"),
-    OnlineClass.is_cancelled,
-)
-
-
-def list_online_classes(query: PeriodQuery, condition: ColumnElement[bool]) -> OnlineClassPage:
-    page = fetch_period_page(
-        SELECT_ONLINE_CLASSES.where(condition),
-        query,
-        [OnlineClass.starts_at, OnlineClass.id],
-        end_column=OnlineClass.ends_at,
-    )
-    return OnlineClassPage.model_validate(page)
-
-
-def serialize_online_class(online_class: OnlineClass) -> OnlineClassResponse:
-    [row] = fetch_rows(SELECT_ONLINE_CLASSES.where(OnlineClass.id == online_class.id))
-    return OnlineClassResponse.model_validate(row)
+from chalkline.modules.online_classes.schemas import OnlineClassRequest
 
 
 def create_online_class(user: CurrentUser, request: OnlineClassRequest) -> OnlineClass:

@@ -8,17 +8,24 @@ from chalkline.common.current_user import CurrentUser, Role
 from chalkline.common.errors import NotFoundError
 from chalkline.infra.database import get_session
 from chalkline.modules.reminders.models import Reminder
+from chalkline.modules.users.access import build_active_role_condition
 from chalkline.modules.users.models import User
 
 
-def get_owned_reminder(
-    user: CurrentUser, reminder_id: UUID, *, for_update: bool = False
-) -> Reminder:
-    return _get_reminder(reminder_id, Reminder.owner_id == user.id, for_update=for_update)
+def get_owned_reminder(user: CurrentUser, reminder_id: UUID) -> Reminder:
+    return _get_reminder(reminder_id, Reminder.owner_id == user.id, for_update=False)
 
 
-def get_approval(user: CurrentUser, reminder_id: UUID, *, for_update: bool = False) -> Reminder:
-    return _get_reminder(reminder_id, Reminder.approver_id == user.id, for_update=for_update)
+def lock_owned_reminder(user: CurrentUser, reminder_id: UUID) -> Reminder:
+    return _get_reminder(reminder_id, Reminder.owner_id == user.id, for_update=True)
+
+
+def get_approval(user: CurrentUser, reminder_id: UUID) -> Reminder:
+    return _get_reminder(reminder_id, Reminder.approver_id == user.id, for_update=False)
+
+
+def lock_approval(user: CurrentUser, reminder_id: UUID) -> Reminder:
+    return _get_reminder(reminder_id, Reminder.approver_id == user.id, for_update=True)
 
 
 def list_approvers(owner: CurrentUser) -> list[User]:
@@ -27,7 +34,7 @@ def list_approvers(owner: CurrentUser) -> list[User]:
         get_session()
         .scalars(
             select(User)
-            .where(User.is_active, User.roles.contains([Role.ADMIN]))
+            .where(build_active_role_condition(Role.ADMIN))
             .order_by(User.display_name, User.id)
         )
         .all()

@@ -1,4 +1,4 @@
-"""Changes reminders. Callers hold the row lock of an existing reminder (`for_update`)."""
+"""Changes reminders. An existing `Reminder` argument must be locked."""
 
 from uuid import UUID
 

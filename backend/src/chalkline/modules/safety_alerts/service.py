@@ -3,13 +3,12 @@
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import or_, select, tuple_, update
+from sqlalchemy import select, tuple_, update
 from sqlalchemy.dialects.postgresql import insert
 
-from chalkline.common.clock import get_current_time, get_school_date
+from chalkline.common.clock import get_current_time
 from chalkline.common.current_user import CurrentUser
 from chalkline.common.errors import ValidationError
-from chalkline.common.pagination import fetch_page
 from chalkline.infra.database import get_session
 from chalkline.infra.socket_server import emit_after_commit, get_role_room
 from chalkline.modules.attendance.access import OFFICE_ROLES
@@ -19,8 +18,6 @@ from chalkline.modules.safety_alerts import conditions
 from chalkline.modules.safety_alerts.models import SafetyAlert
 from chalkline.modules.safety_alerts.schemas import (
     SafetyAlertEvent,
-    SafetyAlertPage,
-    SafetyAlertQuery,
 )
 from chalkline.modules.trips.models import Trip, TripDirection, TripEvent, TripEventKind
 from chalkline.modules.users.access import build_active_role_condition
@@ -54,20 +51,6 @@ def update_departure_alerts(trip: Trip) -> None:
         parameters = {"school_id": trip.school_id, "date": trip.date, "trip_id": trip.id}
         student_days = conditions.load_student_days(conditions.SELECT_BY_TRIP_ID, parameters)
         _reconcile_alerts(trip.school_id, trip.date, student_days)
-
-
-def list_alerts(user: CurrentUser, query: SafetyAlertQuery) -> SafetyAlertPage:
-    is_open = SafetyAlert.resolved_at.is_(None)
-    statement = select(SafetyAlert).where(is_open)
-    if query.student_id:
-        has_note_today = SafetyAlert.resolved_by.is_not(None) & (
-            SafetyAlert.date == get_school_date(user.time_zone)
-        )
-        statement = select(SafetyAlert).where(
-            SafetyAlert.student_id == query.student_id, or_(is_open, has_note_today)
-        )
-    page = fetch_page(statement, query, [SafetyAlert.raised_at, SafetyAlert.id], is_descending=True)
-    return SafetyAlertPage.model_validate(page)
 
 
 def resolve_alert(alert: SafetyAlert, user: CurrentUser, note: str) -> None:

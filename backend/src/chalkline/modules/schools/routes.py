@@ -1,11 +1,12 @@
 from flask import Response, send_from_directory
 
 from chalkline.common.access_rules import allow_public
-from chalkline.common.application import create_blueprint, limit_body_size
+from chalkline.common.application import create_blueprint, limit_upload_size
 from chalkline.common.current_user import Role, get_current_user
 from chalkline.common.errors import NotFoundError
 from chalkline.common.idempotency import skip_idempotency
 from chalkline.infra.file_storage import get_storage_directory
+from chalkline.modules.attachments.storage import MAX_FILE_BYTES
 from chalkline.modules.auth.access import require_roles
 from chalkline.modules.schools import access, regions, service, summary
 from chalkline.modules.schools.schemas import (
@@ -21,7 +22,6 @@ from chalkline.modules.schools.schemas import (
 )
 
 BRANDING_MAX_AGE_SECONDS = 365 * 24 * 60 * 60
-MAX_BRANDING_BYTES = 25 * 1024 * 1024
 
 blueprint = create_blueprint("schools")
 
@@ -49,7 +49,7 @@ def download_branding_image(path: BrandingFilePath) -> Response:
 @blueprint.put("/school/branding/<kind>", responses={200: SchoolResponse})
 @require_roles(Role.ADMIN)
 @skip_idempotency
-@limit_body_size(MAX_BRANDING_BYTES)
+@limit_upload_size(MAX_FILE_BYTES)
 def upload_branding_image(path: BrandingImagePath, form: BrandingImageForm) -> SchoolResponse:
     school = access.get_school(get_current_user().school_id)
     service.replace_branding_image(school, path.kind, form.file.stream)

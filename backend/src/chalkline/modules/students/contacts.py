@@ -50,10 +50,10 @@ def select_guardian_ids(user_id: UUID) -> Select[UUID]:
 
 
 def can_message_guardian(user_id: UUID, guardian_id: UUID) -> bool:
-    return bool(load_student_names(user_id, [guardian_id]))
+    return bool(load_guardian_student_names(user_id, [guardian_id]))
 
 
-def load_student_names(user_id: UUID, guardian_ids: list[UUID]) -> dict[UUID, list[str]]:
+def load_guardian_student_names(user_id: UUID, guardian_ids: list[UUID]) -> dict[UUID, list[str]]:
     """Return, by guardian id, the students through whom `user_id` may message that guardian."""
     names: dict[UUID, list[str]] = {}
     if guardian_ids:

@@ -3,13 +3,19 @@
 from sqlalchemy import func, or_, select
 
 from chalkline.common.current_user import CurrentUser, Role
-from chalkline.common.pagination import Page, fetch_page
+from chalkline.common.pagination import fetch_page
 from chalkline.common.search import SearchQuery, build_search_condition
 from chalkline.infra.database import fetch_rows
 from chalkline.modules.classes.access import build_readable_condition, build_teaching_condition
 from chalkline.modules.students.access import SELECT_STUDENT_SUMMARIES, list_student_guardians
 from chalkline.modules.students.models import Guardian, Student, StudentGuardian
-from chalkline.modules.students.schemas import GuardianResponse, StudentQuery, StudentResponse
+from chalkline.modules.students.schemas import (
+    GuardianPage,
+    GuardianResponse,
+    StudentPage,
+    StudentQuery,
+    StudentResponse,
+)
 
 SELECT_GUARDIAN_STUDENT_NAMES = (
     select(Student.full_name)
@@ -26,7 +32,7 @@ SELECT_GUARDIANS = select(
 )
 
 
-def list_students(user: CurrentUser, query: StudentQuery) -> Page:
+def list_students(user: CurrentUser, query: StudentQuery) -> StudentPage:
     statement = SELECT_STUDENT_SUMMARIES.where(
         build_readable_condition(user, Student.class_id), Student.is_active == query.is_active
     )
@@ -35,15 +41,17 @@ def list_students(user: CurrentUser, query: StudentQuery) -> Page:
     if query.search:
         matches_name = build_search_condition(Student.search_text, query.search)
         statement = statement.where(or_(matches_name, Student.external_id == query.search))
-    return fetch_page(statement, query, [Student.full_name, Student.id])
+    page = fetch_page(statement, query, [Student.full_name, Student.id])
+    return StudentPage.model_validate(page)
 
 
-def list_guardians(query: SearchQuery) -> Page:
+def list_guardians(query: SearchQuery) -> GuardianPage:
     statement = SELECT_GUARDIANS.where(build_search_condition(Guardian.search_text, query.search))
-    return fetch_page(statement, query, [Guardian.name, Guardian.id])
+    page = fetch_page(statement, query, [Guardian.name, Guardian.id])
+    return GuardianPage.model_validate(page)
 
 
-def get_student_profile(user: CurrentUser, student: Student) -> StudentResponse:
+def serialize_student(user: CurrentUser, student: Student) -> StudentResponse:
     statement = SELECT_STUDENT_SUMMARIES.add_columns(
         Student.external_id,
         Student.transport_note,

@@ -23,14 +23,14 @@ blueprint = create_blueprint("students")
 @require_roles(Role.TEACHER, Role.OFFICER, Role.ADMIN)
 def list_students(query: StudentQuery) -> StudentPage:
     """List readable students by name. `search` matches parts of a name, or a whole external id."""
-    return StudentPage.model_validate(listing.list_students(get_current_user(), query))
+    return listing.list_students(get_current_user(), query)
 
 
 @blueprint.get("/students/<uuid:student_id>", responses={200: StudentResponse})
 @require_roles(Role.TEACHER, Role.OFFICER, Role.ADMIN)
 def get_student(path: StudentPath) -> StudentResponse:
     user = get_current_user()
-    return listing.get_student_profile(user, access.get_readable_student(user, path.student_id))
+    return listing.serialize_student(user, access.get_readable_student(user, path.student_id))
 
 
 @blueprint.post("/students", responses={200: StudentResponse})
@@ -39,7 +39,7 @@ def get_student(path: StudentPath) -> StudentResponse:
 def create_student(body: StudentRequest) -> StudentResponse:
     student = Student()
     service.save_student(student, body)
-    return listing.get_student_profile(get_current_user(), student)
+    return listing.serialize_student(get_current_user(), student)
 
 
 @blueprint.put("/students/<uuid:student_id>", responses={200: StudentResponse})
@@ -49,7 +49,7 @@ def update_student(path: StudentPath, body: StudentRequest) -> StudentResponse:
     admin = get_current_user()
     student = access.get_readable_student(admin, path.student_id)
     service.save_student(student, body)
-    return listing.get_student_profile(admin, student)
+    return listing.serialize_student(admin, student)
 
 
 @blueprint.put("/students/<uuid:student_id>/status", responses={204: None})
@@ -72,4 +72,4 @@ def move_students(body: MoveStudentsRequest) -> None:
 @blueprint.get("/guardians", responses={200: GuardianPage})
 @require_roles(Role.ADMIN)
 def list_guardians(query: SearchQuery) -> GuardianPage:
-    return GuardianPage.model_validate(listing.list_guardians(query))
+    return listing.list_guardians(query)

@@ -3,7 +3,7 @@ from chalkline.common.current_user import Role
 from chalkline.common.pagination import PageQuery
 from chalkline.common.setup_lock import hold_setup_lock
 from chalkline.modules.auth.access import require_roles
-from chalkline.modules.subjects import access, service
+from chalkline.modules.subjects import access, listing, service
 from chalkline.modules.subjects.models import Subject
 from chalkline.modules.subjects.schemas import (
     SubjectPage,
@@ -18,7 +18,7 @@ blueprint = create_blueprint("subjects")
 @blueprint.get("/subjects", responses={200: SubjectPage})
 @require_roles(Role.TEACHER, Role.OFFICER, Role.ADMIN)
 def list_subjects(query: PageQuery) -> SubjectPage:
-    return SubjectPage.model_validate(service.list_subjects(query))
+    return listing.list_subjects(query)
 
 
 @blueprint.post("/subjects", responses={200: SubjectResponse})

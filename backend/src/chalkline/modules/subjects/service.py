@@ -1,14 +1,7 @@
-from sqlalchemy import select
-
 from chalkline.common.constraints import delete_unless_referenced
 from chalkline.common.errors import ValidationError
-from chalkline.common.pagination import Page, PageQuery, fetch_page
 from chalkline.infra.database import get_session
 from chalkline.modules.subjects.models import Subject, normalize_subject_name
-
-
-def list_subjects(query: PageQuery) -> Page:
-    return fetch_page(select(Subject.id, Subject.name), query, [Subject.name, Subject.id])
 
 
 def save_subject(subject: Subject, name: str) -> None:

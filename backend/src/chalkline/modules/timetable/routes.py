@@ -2,12 +2,11 @@ from uuid import uuid4
 
 from chalkline.common.application import create_blueprint
 from chalkline.common.current_user import Role, get_current_user
-from chalkline.common.errors import NotFoundError
 from chalkline.common.pagination import PageQuery
 from chalkline.common.setup_lock import hold_setup_lock
 from chalkline.modules.auth.access import require_roles, require_staff
 from chalkline.modules.schools.access import get_school
-from chalkline.modules.timetable import access, service
+from chalkline.modules.timetable import access, listing, service
 from chalkline.modules.timetable.models import TimetableSlot
 from chalkline.modules.timetable.public_holidays import list_public_holidays
 from chalkline.modules.timetable.schemas import (
@@ -29,23 +28,20 @@ blueprint = create_blueprint("timetable")
 @require_roles(Role.TEACHER, Role.OFFICER, Role.ADMIN)
 def list_timetable_classes(query: PageQuery) -> ClassNamePage:
     """List every current class by name: a teacher reads all timetables, but not all classes."""
-    return ClassNamePage.model_validate(service.list_class_names(query))
+    return listing.list_class_names(query)
 
 
 @blueprint.get("/timetable/slots", responses={200: SlotPage})
 @require_roles(Role.TEACHER, Role.OFFICER, Role.ADMIN)
 def list_slots(query: SlotQuery) -> SlotPage:
     """List slots by weekday and start."""
-    return SlotPage.model_validate(service.list_slots(query))
+    return listing.list_slots(query)
 
 
 @blueprint.get("/timetable/slots/<uuid:slot_id>", responses={200: SlotResponse})
 @require_roles(Role.TEACHER, Role.OFFICER, Role.ADMIN)
 def get_slot(path: SlotPath) -> SlotResponse:
-    slots = access.find_slots(TimetableSlot.id == path.slot_id)
-    if not slots:
-        raise NotFoundError
-    return slots[0]
+    return listing.serialize_slot(access.get_slot(path.slot_id))
 
 
 @blueprint.post("/timetable/slots", responses={200: SlotResponse})

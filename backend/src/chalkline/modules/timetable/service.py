@@ -1,36 +1,16 @@
 from datetime import time
 
-from sqlalchemy import or_, select
+from sqlalchemy import or_
 
 from chalkline.common.current_user import CurrentUser
-from chalkline.common.pagination import Page, PageQuery, fetch_page
 from chalkline.infra.database import get_session
 from chalkline.modules.classes.access import get_assignable_class
-from chalkline.modules.classes.models import SchoolClass
 from chalkline.modules.subjects.access import resolve_subject_name
-from chalkline.modules.timetable.access import SELECT_SLOTS, find_slots
+from chalkline.modules.timetable.listing import load_slots
 from chalkline.modules.timetable.models import TimetableSlot
 from chalkline.modules.timetable.rules import validate_slot
-from chalkline.modules.timetable.schemas import SlotQuery, SlotRequest, SlotResponse
+from chalkline.modules.timetable.schemas import SlotRequest, SlotResponse
 from chalkline.modules.users.access import get_assignable_teacher
-
-
-def list_slots(query: SlotQuery) -> Page:
-    statement = SELECT_SLOTS
-    if query.class_id:
-        statement = statement.where(TimetableSlot.class_id == query.class_id)
-    if query.teacher_id:
-        statement = statement.where(TimetableSlot.teacher_id == query.teacher_id)
-    return fetch_page(
-        statement, query, [TimetableSlot.weekday, TimetableSlot.start, TimetableSlot.id]
-    )
-
-
-def list_class_names(query: PageQuery) -> Page:
-    statement = select(SchoolClass.id, SchoolClass.name, SchoolClass.homeroom_teacher_id)
-    return fetch_page(
-        statement.where(~SchoolClass.is_archived), query, [SchoolClass.name, SchoolClass.id]
-    )
 
 
 def save_slot(slot: TimetableSlot, admin: CurrentUser, request: SlotRequest) -> SlotResponse:
@@ -49,7 +29,7 @@ def save_slot(slot: TimetableSlot, admin: CurrentUser, request: SlotRequest) -> 
         end=request.end,
         room=request.room,
     )
-    same_day_slots = find_slots(
+    same_day_slots = load_slots(
         TimetableSlot.weekday == values.weekday,
         or_(TimetableSlot.class_id == values.class_id, TimetableSlot.teacher_id == teacher.id),
     )

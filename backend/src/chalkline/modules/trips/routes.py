@@ -3,7 +3,7 @@ from chalkline.common.current_user import CurrentUser, Role, get_current_user
 from chalkline.common.idempotency import skip_idempotency
 from chalkline.common.pagination import PageQuery
 from chalkline.modules.auth.access import require_roles
-from chalkline.modules.chat.queries import find_contact_admin_id
+from chalkline.modules.chat.listing import find_contact_admin_id
 from chalkline.modules.chat.service import post_guardian_system_messages
 from chalkline.modules.feed.service import append_feed_events
 from chalkline.modules.safety_alerts.service import (

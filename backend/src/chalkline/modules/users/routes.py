@@ -6,7 +6,7 @@ from chalkline.common.pagination import PageQuery
 from chalkline.common.setup_lock import hold_setup_lock
 from chalkline.modules.auth import service as auth_service
 from chalkline.modules.auth.access import require_roles, require_staff
-from chalkline.modules.users import access, service
+from chalkline.modules.users import access, listing, service
 from chalkline.modules.users.models import User
 from chalkline.modules.users.schemas import (
     CreateUserRequest,
@@ -27,13 +27,13 @@ blueprint = create_blueprint("users")
 @require_staff
 def list_staff(query: PageQuery) -> StaffPage:
     """List the names and roles of the school's active users."""
-    return StaffPage.model_validate(service.list_staff(query))
+    return listing.list_staff(query)
 
 
 @blueprint.get("/users", responses={200: UserPage})
 @require_roles(Role.ADMIN)
 def list_users(query: UserQuery) -> UserPage:
-    return UserPage.model_validate(service.list_users(query))
+    return listing.list_users(query)
 
 
 @blueprint.get("/users/<uuid:user_id>", responses={200: UserResponse})

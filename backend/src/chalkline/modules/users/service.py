@@ -2,25 +2,10 @@ from sqlalchemy import select
 
 from chalkline.common.current_user import Role
 from chalkline.common.errors import FieldError
-from chalkline.common.pagination import Page, PageQuery, fetch_page
-from chalkline.common.search import build_search_condition, normalize_search_text
 from chalkline.infra.database import get_session
 from chalkline.modules.users.access import build_active_role_condition
 from chalkline.modules.users.models import User
-from chalkline.modules.users.schemas import CreateUserRequest, UpdateUserRequest, UserQuery
-
-
-def list_users(query: UserQuery) -> Page:
-    search_text = normalize_search_text(User.display_name.concat(" ").concat(User.username))
-    statement = select(User).where(
-        User.is_active == query.is_active, build_search_condition(search_text, query.search)
-    )
-    return fetch_page(statement, query, [User.display_name, User.id])
-
-
-def list_staff(query: PageQuery) -> Page:
-    statement = select(User.id, User.display_name, User.roles).where(User.is_active)
-    return fetch_page(statement, query, [User.display_name, User.id])
+from chalkline.modules.users.schemas import CreateUserRequest, UpdateUserRequest
 
 
 def create_user(request: CreateUserRequest) -> User:

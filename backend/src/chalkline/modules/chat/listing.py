@@ -28,7 +28,7 @@ from chalkline.modules.chat.schemas import (
     MessageResponse,
     MessageSummaryResponse,
 )
-from chalkline.modules.students.contacts import load_student_names, select_guardian_ids
+from chalkline.modules.students.contacts import load_guardian_student_names, select_guardian_ids
 from chalkline.modules.students.models import Guardian, Student
 from chalkline.modules.users.access import build_active_role_condition
 from chalkline.modules.users.models import User
@@ -106,7 +106,7 @@ def list_conversations(user: CurrentUser, query: PageQuery) -> ConversationPage:
     statement = SELECT_SUMMARIES.where(ConversationMember.user_id == user.id)
     page = fetch_page(statement, query, [Message.sent_at, Message.id], is_descending=True)
     guardian_ids = [row["guardian_id"] for row in page.items if row["guardian_id"]]
-    student_names = load_student_names(user.id, guardian_ids)
+    student_names = load_guardian_student_names(user.id, guardian_ids)
     summaries = [
         ConversationSummaryResponse(
             id=row["id"],
@@ -131,7 +131,7 @@ def serialize_conversation(user: CurrentUser, conversation: Conversation) -> Con
     )
     student_names: list[str] = []
     if guardian_id := conversation.guardian_id:
-        student_names = load_student_names(user.id, [guardian_id]).get(guardian_id, [])
+        student_names = load_guardian_student_names(user.id, [guardian_id]).get(guardian_id, [])
     return ConversationResponse(
         id=conversation.id,
         kind=conversation.kind,
@@ -203,7 +203,7 @@ def list_guardian_contacts(user: CurrentUser, query: SearchQuery) -> GuardianCon
             )
         )
     page = fetch_page(statement, query, [Guardian.name, Guardian.id])
-    student_names = load_student_names(user.id, [row["id"] for row in page.items])
+    student_names = load_guardian_student_names(user.id, [row["id"] for row in page.items])
     contacts = [
         GuardianContactResponse(**row, student_names=student_names.get(row["id"], []))
         for row in page.items

@@ -1,0 +1,5 @@
+"""Text helpers that several modules use."""
+
+
+def truncate_text(text: str, max_length: int) -> str:
+    return text if len(text) <= max_length else f"{text[: max_length - 1]}…"

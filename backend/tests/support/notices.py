@@ -1,0 +1,2 @@
+def list_notices(client):
+    return client.get("/api/v1/notices").json["items"]
