@@ -103,6 +103,17 @@ def test_unmarked_at_the_end_raises_one_alert(
     assert list_titles(officer_client) == list_titles(officer_client, "notices") == [NOT_ON_BUS]
 
 
+def test_student_added_after_start_raises_an_alert_at_the_first_drop(
+    driver_client, officer_client, afternoon_trip, school_class, stop, rider
+):
+    submit_status(officer_client, create_student(school_class, "Zoe Hart", stop=stop), "present")
+    post_event(driver_client, afternoon_trip, rider, "boarded")
+
+    post_event(driver_client, afternoon_trip, rider, "dropped")
+
+    assert list_titles(officer_client) == ["Zoe Hart isn’t on the bus home"]
+
+
 def test_unmarked_while_the_bus_is_boarding_raises_nothing(officer_client, afternoon_trip, rider):
     submit_status(officer_client, rider, "present")
 

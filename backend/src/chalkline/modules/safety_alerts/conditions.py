@@ -6,7 +6,7 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Exists, Select, any_, bindparam, exists, func, or_, select
+from sqlalchemy import Exists, Select, any_, bindparam, exists, func, or_, select, union_all
 
 from chalkline.common.clock import get_current_time_zone
 from chalkline.infra.database import get_session
@@ -46,7 +46,7 @@ class StudentDay:
 
 def _build_trip_event_condition(kind: TripEventKind) -> Exists:
     return exists().where(
-        TripEvent.trip_id == Rider.trip_id, TripEvent.kind == kind, TripEvent.voided_at.is_(None)
+        TripEvent.trip_id == Trip.id, TripEvent.kind == kind, TripEvent.voided_at.is_(None)
     )
 
 
@@ -74,6 +74,19 @@ HAS_DEPARTED = or_(
     _build_rider_event_condition(TripEventKind.ABSENT),
     _build_trip_event_condition(TripEventKind.DROPPED),
 )
+# A student who joins a route after Start has no `Rider` row until their first event or the End.
+SELECT_DEPARTED_ASSIGNED_ROUTE_NAME = (
+    select(Route.name)
+    .join_from(Trip, Route)
+    .where(
+        Student.is_active,
+        Trip.route_id == Student.route_id,
+        Trip.date == bindparam("date"),
+        Trip.direction == TripDirection.PM,
+        Trip.status == TripStatus.ACTIVE,
+        _build_trip_event_condition(TripEventKind.DROPPED),
+    )
+)
 SELECT_OPEN_ALERT_KINDS = select(func.array_agg(SafetyAlert.kind)).where(
     SafetyAlert.student_id == Student.id,
     SafetyAlert.date == bindparam("date"),
@@ -88,7 +101,10 @@ SELECT_STUDENT_DAYS = (
         AttendanceRecord.taken_at,
         _select_route_name(TripDirection.AM).where(HAS_BOARDED).label("boarded_am_route_name"),
         _select_route_name(TripDirection.PM).where(HAS_BOARDED).label("boarded_pm_route_name"),
-        _select_route_name(TripDirection.PM).where(HAS_DEPARTED).label("departed_pm_route_name"),
+        func.coalesce(
+            _select_route_name(TripDirection.PM).where(HAS_DEPARTED).scalar_subquery(),
+            SELECT_DEPARTED_ASSIGNED_ROUTE_NAME.scalar_subquery(),
+        ).label("departed_pm_route_name"),
         SELECT_OPEN_ALERT_KINDS.label("open_alert_kinds"),
     )
     .join_from(AttendanceRecord, Student)
@@ -102,7 +118,12 @@ SELECT_STUDENT_DAYS = (
 )
 SELECT_BY_STUDENT_IDS = SELECT_STUDENT_DAYS.where(Student.id == any_(bindparam("student_ids")))
 SELECT_BY_TRIP_ID = SELECT_STUDENT_DAYS.where(
-    Student.id.in_(select(Rider.student_id).where(Rider.trip_id == bindparam("trip_id")))
+    Student.id.in_(
+        union_all(
+            select(Rider.student_id).where(Rider.trip_id == bindparam("trip_id")),
+            select(Student.id).where(Student.route_id == bindparam("route_id")).correlate(None),
+        )
+    )
 )
 
 

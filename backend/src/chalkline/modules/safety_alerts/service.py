@@ -16,9 +16,7 @@ from chalkline.modules.notices.models import NoticeCategory
 from chalkline.modules.notices.service import DeepLink, send_notice
 from chalkline.modules.safety_alerts import conditions
 from chalkline.modules.safety_alerts.models import SafetyAlert
-from chalkline.modules.safety_alerts.schemas import (
-    SafetyAlertEvent,
-)
+from chalkline.modules.safety_alerts.schemas import SafetyAlertEvent
 from chalkline.modules.trips.models import Trip, TripDirection, TripEvent, TripEventKind
 from chalkline.modules.users.access import build_active_role_condition
 from chalkline.modules.users.models import User
@@ -48,7 +46,12 @@ def update_departure_alerts(trip: Trip) -> None:
     """Update all riders' alerts after a drop, End or Resume, which change `HAS_DEPARTED`."""
     if trip.direction is TripDirection.PM:
         get_session().flush()
-        parameters = {"school_id": trip.school_id, "date": trip.date, "trip_id": trip.id}
+        parameters = {
+            "school_id": trip.school_id,
+            "date": trip.date,
+            "trip_id": trip.id,
+            "route_id": trip.route_id,
+        }
         student_days = conditions.load_student_days(conditions.SELECT_BY_TRIP_ID, parameters)
         _reconcile_alerts(trip.school_id, trip.date, student_days)
 
