@@ -1,12 +1,20 @@
 import { beforeEach, expect, jest, test } from '@jest/globals';
 import { renderHook } from '@testing-library/react-native';
-import { createAudioPlayer, setAudioModeAsync, useAudioRecorder } from 'expo-audio';
+import {
+  createAudioPlayer,
+  getRecordingPermissionsAsync,
+  requestRecordingPermissionsAsync,
+  setAudioModeAsync,
+  useAudioRecorder,
+} from 'expo-audio';
 
 import { createAudioAdapter } from './audio';
 
 jest.mock('expo-audio', () => ({
   RecordingPresets: { HIGH_QUALITY: { extension: '.m4a' } },
   createAudioPlayer: jest.fn(),
+  getRecordingPermissionsAsync: jest.fn(),
+  requestRecordingPermissionsAsync: jest.fn(),
   setAudioModeAsync: jest.fn(),
   useAudioRecorder: jest.fn(),
 }));
@@ -26,6 +34,23 @@ function renderRecorder(status = {}) {
 }
 
 beforeEach(() => jest.clearAllMocks());
+
+test('a granted permission is not requested again', async () => {
+  getRecordingPermissionsAsync.mockResolvedValue({ granted: true });
+
+  expect(await audio.requestPermission()).toBe(true);
+  expect(requestRecordingPermissionsAsync).not.toHaveBeenCalled();
+});
+
+test.each([true, false])(
+  'a missing permission resolves to the prompt’s result, %s',
+  async (granted) => {
+    getRecordingPermissionsAsync.mockResolvedValue({ granted: false });
+    requestRecordingPermissionsAsync.mockResolvedValue({ granted });
+
+    expect(await audio.requestPermission()).toBe(granted);
+  },
+);
 
 test('recording uses the AAC preset with metering and a limit in seconds', async () => {
   const { nativeRecorder, recorder } = renderRecorder();

@@ -1,6 +1,7 @@
 import type { LocalFile } from '@chalkline/api-client';
 import {
   createAudioPlayer,
+  getRecordingPermissionsAsync,
   RecordingPresets,
   requestRecordingPermissionsAsync,
   setAudioModeAsync,
@@ -27,7 +28,10 @@ type DescribeRecording = (uri: string) => Promise<LocalFile>;
 
 export function createAudioAdapter(describeRecording: DescribeRecording): AudioAdapter {
   return {
-    requestPermission: async () => (await requestRecordingPermissionsAsync()).granted,
+    // On Android, even a request for a granted permission can pause the activity and end the hold.
+    requestPermission: async () =>
+      (await getRecordingPermissionsAsync()).granted ||
+      (await requestRecordingPermissionsAsync()).granted,
 
     useRecorder() {
       const recorder = useAudioRecorder(RECORDING_OPTIONS);
