@@ -3,6 +3,7 @@ import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { renderKeyboardAwareScrollView } from './ScrollContent';
 import { useRefreshControl } from './use-refresh-control';
 
 // By default FlashList scrolls to keep the first row in view, which hides rows added above it.
@@ -19,6 +20,7 @@ export function ListContent<Item>({ onRefresh, ...props }: ListContentProps<Item
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
+      renderScrollComponent={renderKeyboardAwareScrollView}
       refreshControl={useRefreshControl(onRefresh)}
       contentContainerStyle={styles.content}
       {...props}

@@ -67,7 +67,8 @@ export function Screen({
       <View style={styles.screen}>{children}</View>
       {footer && (
         <KeyboardStickyView
-          enabled={!resizesForKeyboard}
+          // A tab's footer stays with the tab bar, behind the keyboard.
+          enabled={!resizesForKeyboard && !isTab}
           offset={{ opened: bottomInset }}
           style={[
             styles.footer,

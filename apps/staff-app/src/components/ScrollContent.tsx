@@ -1,12 +1,12 @@
 import { spacing } from '@chalkline/ui';
-import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { StyleSheet, type ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { useRefreshControl } from './use-refresh-control';
 
 /** Keeps a focused input and its error above the screen's footer, which rides on the keyboard. */
-export const KEYBOARD_OFFSET = 120;
+const KEYBOARD_OFFSET = 120;
 
 interface ScrollContentProps extends PropsWithChildren {
   onRefresh?(): Promise<unknown>;
@@ -24,6 +24,13 @@ export function ScrollContent({ onRefresh, children }: ScrollContentProps): Reac
       {children}
     </KeyboardAwareScrollView>
   );
+}
+
+/** The `renderScrollComponent` of a virtualised list that holds an input. */
+export function renderKeyboardAwareScrollView(
+  props: ScrollViewProps,
+): ReactElement<ScrollViewProps> {
+  return <KeyboardAwareScrollView {...props} bottomOffset={KEYBOARD_OFFSET} />;
 }
 
 const styles = StyleSheet.create({

@@ -19,11 +19,9 @@ import {
   useWindowDimensions,
   View,
   type ScrollView,
-  type ScrollViewProps,
 } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
-import { KEYBOARD_OFFSET } from './ScrollContent';
+import { renderKeyboardAwareScrollView } from './ScrollContent';
 import { useRefreshControl } from './use-refresh-control';
 
 /** The screen's gutters and the card's borders. */
@@ -197,10 +195,6 @@ export function StickyGridRow({ leading, message, children }: StickyGridRowProps
       ) : null}
     </View>
   );
-}
-
-function renderKeyboardAwareScrollView(props: ScrollViewProps): ReactElement<ScrollViewProps> {
-  return <KeyboardAwareScrollView {...props} bottomOffset={KEYBOARD_OFFSET} />;
 }
 
 /** Fits a whole number of columns into `viewportWidth`. The leading column takes the rest. */

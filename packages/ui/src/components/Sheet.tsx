@@ -49,6 +49,7 @@ export function Sheet({
     <Portal>
       <KeyboardAvoidingView
         behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
         role="dialog"
         aria-modal
         aria-label={heading.title}

@@ -7,6 +7,7 @@ import {
   type ReactNode,
 } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Snackbar } from 'react-native-paper';
 
 import { radius, spacing } from '../theme/spacing';
@@ -38,7 +39,7 @@ export function ToastProvider({ children }: PropsWithChildren): ReactNode {
     <ToastContext value={showToast}>
       {children}
       {toast.isVisible && (
-        <View style={styles.overlay}>
+        <ToastOverlay>
           <Snackbar
             key={toast.key}
             visible
@@ -49,20 +50,26 @@ export function ToastProvider({ children }: PropsWithChildren): ReactNode {
           >
             {toast.message}
           </Snackbar>
-        </View>
+        </ToastOverlay>
       )}
     </ToastContext>
   );
 }
 
+/** Ends above the keyboard, which would otherwise cover the message. */
+function ToastOverlay({ children }: PropsWithChildren): ReactNode {
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  return (
+    <View
+      testID="toast-overlay"
+      style={[styles.overlay, { bottom: BOTTOM_OFFSET + keyboardHeight }]}
+    >
+      {children}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
-  overlay: {
-    position: 'absolute',
-    top: 0,
-    right: 0,
-    bottom: BOTTOM_OFFSET,
-    left: 0,
-    pointerEvents: 'none',
-  },
+  overlay: { position: 'absolute', top: 0, right: 0, left: 0, pointerEvents: 'none' },
   toast: { marginHorizontal: spacing.lg, borderRadius: radius.control },
 });

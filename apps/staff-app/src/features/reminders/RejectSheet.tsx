@@ -1,6 +1,6 @@
 import { useIsOffline, useSubmitWrite, type ReminderResponse } from '@chalkline/api-client';
 import { rejectReminderWrite } from '@chalkline/api-client/reminders';
-import { Button, Sheet, useToast } from '@chalkline/ui';
+import { Button, Sheet, Stack, useToast } from '@chalkline/ui';
 import { XCircleIcon } from 'phosphor-react-native/src/icons/XCircle';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
@@ -45,18 +45,6 @@ export function RejectSheet({ reminder, onDismiss, onFinish }: RejectSheetProps)
       icon={XCircleIcon}
       hue="error"
       onDismiss={onDismiss}
-      footer={
-        <>
-          <Button
-            label="Reject request"
-            hue="error"
-            isLoading={form.formState.isSubmitting}
-            isDisabled={isOffline}
-            onPress={submitForm}
-          />
-          <Button label="Cancel" variant="tonal" hue="neutral" onPress={onDismiss} />
-        </>
-      }
     >
       <FormError control={form.control} />
       <FormTextField
@@ -67,6 +55,17 @@ export function RejectSheet({ reminder, onDismiss, onFinish }: RejectSheetProps)
         multiline
         maxLength={MAX_REASON_LENGTH}
       />
+      {/* As a fixed footer, these would leave no room for the input above a small phone's keyboard. */}
+      <Stack gap="sm">
+        <Button
+          label="Reject request"
+          hue="error"
+          isLoading={form.formState.isSubmitting}
+          isDisabled={isOffline}
+          onPress={submitForm}
+        />
+        <Button label="Cancel" variant="tonal" hue="neutral" onPress={onDismiss} />
+      </Stack>
     </Sheet>
   );
 }
