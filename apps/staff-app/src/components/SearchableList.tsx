@@ -1,5 +1,5 @@
 import { SearchField } from '@chalkline/ui';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 
 import { matchesSearch } from '../formatting/search';
 import { GroupedList, type GroupedListProps } from './GroupedList';
@@ -12,9 +12,9 @@ interface SearchableListProps<Item> extends GroupedListProps<Item> {
   getSearchText(item: Item): string;
 }
 
-/** A fully loaded `GroupedList` that is searched on the phone once it is long. */
+/** A `GroupedList` that is searched on the phone once it is long. */
 export function SearchableList<Item extends { id: string }>({
-  query: { data: items, error, refetch },
+  query,
   searchLabel,
   getSearchText,
   header,
@@ -22,13 +22,26 @@ export function SearchableList<Item extends { id: string }>({
   ...listProps
 }: SearchableListProps<Item>): ReactNode {
   const [search, setSearch] = useState('');
-  const matches = items?.filter((item) => matchesSearch(getSearchText(item), search));
-  const hasSearch = search !== '' || (items?.length ?? 0) > MAX_ITEMS_WITHOUT_SEARCH;
+  const isSearching = search !== '';
+  const loadedCount = query.data?.length ?? 0;
+  const matches = query.data?.filter(
+    (item) => !isSearching || matchesSearch(getSearchText(item), search),
+  );
+  const hasSearch = isSearching || loadedCount > MAX_ITEMS_WITHOUT_SEARCH;
+
+  // A search covers the whole list, so it loads the remaining pages.
+  const fetchNextPage = useEffectEvent(() => 'fetchNextPage' in query && query.fetchNextPage());
+  useEffect(() => {
+    if (isSearching) {
+      fetchNextPage();
+    }
+  }, [isSearching, loadedCount]);
+
   return (
     <GroupedList
       {...listProps}
-      query={{ data: matches, error, refetch }}
-      emptyState={search ? <NoMatchesCard /> : emptyState}
+      query={{ ...query, data: matches }}
+      emptyState={isSearching ? <NoMatchesCard /> : emptyState}
       header={
         (header || hasSearch) && (
           <>

@@ -14,8 +14,7 @@ import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
 import { useState, type ReactElement, type ReactNode } from 'react';
 
 import { matchesSearch } from '../formatting/search';
-
-const MAX_OPTIONS_WITHOUT_SEARCH = 7;
+import { MAX_ITEMS_WITHOUT_SEARCH } from './SearchableList';
 
 export interface SelectOption extends Option<string> {
   detail?: string;
@@ -33,7 +32,7 @@ export function SelectSheet({
   onDismiss,
   ...listProps
 }: OptionListProps & { title: string; onDismiss(): void }): ReactNode {
-  const hasSearch = listProps.options.length > MAX_OPTIONS_WITHOUT_SEARCH;
+  const hasSearch = listProps.options.length > MAX_ITEMS_WITHOUT_SEARCH;
   return (
     <Sheet title={title} isFullHeight={hasSearch} onDismiss={onDismiss}>
       <OptionList {...listProps} hasSearch={hasSearch} />

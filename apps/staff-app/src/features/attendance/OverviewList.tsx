@@ -9,7 +9,7 @@ import { ClipboardTextIcon } from 'phosphor-react-native/src/icons/ClipboardText
 import { InfoIcon } from 'phosphor-react-native/src/icons/Info';
 import type { ReactNode } from 'react';
 
-import { GroupedList } from '../../components/GroupedList';
+import { SearchableList } from '../../components/SearchableList';
 import { StudentRow } from '../../components/StudentRow';
 import { joinDetails } from '../../formatting/details';
 import { STATUS_STYLES } from './attendance-text';
@@ -58,9 +58,11 @@ export function OverviewList({
   ];
 
   return (
-    <GroupedList
+    <SearchableList
       query={{ data: items, error: null, refetch: onRefresh }}
       subject="attendance"
+      searchLabel="Search classes or students"
+      getSearchText={(item) => ('studentId' in item ? item.fullName : item.name)}
       getSectionLabel={({ section }) => section}
       renderRow={(item) =>
         'studentId' in item ? renderException(item) : <SheetSummaryRow sheet={item} date={date} />

@@ -4,7 +4,7 @@ import { SealCheckIcon } from 'phosphor-react-native/src/icons/SealCheck';
 import { useState, type ReactNode } from 'react';
 
 import { Screen } from '../../components/Screen';
-import { ReminderList } from './ReminderList';
+import { SearchableList } from '../../components/SearchableList';
 import { ApprovalRow } from './ReminderRows';
 
 type Status = 'pending' | 'decided';
@@ -22,10 +22,11 @@ export function ApprovalsScreen(): ReactNode {
   const [status, setStatus] = useState<Status>('pending');
   return (
     <Screen title="Approvals">
-      <ReminderList
+      <SearchableList
         query={useApprovals(status)}
         subject="the approvals"
-        statusControl={
+        searchLabel="Search approvals"
+        header={
           <SegmentedControl<Status> options={STATUS_OPTIONS} value={status} onChange={setStatus} />
         }
         getSearchText={({ text, ownerName }) => `${text} ${ownerName}`}

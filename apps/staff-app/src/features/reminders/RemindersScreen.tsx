@@ -8,8 +8,8 @@ import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import { useState, type ReactNode } from 'react';
 
 import { Screen } from '../../components/Screen';
+import { SearchableList } from '../../components/SearchableList';
 import { getDueSection } from './due-times';
-import { ReminderList } from './ReminderList';
 import { ReminderRow } from './ReminderRows';
 
 type Status = 'open' | 'done';
@@ -33,10 +33,11 @@ export function RemindersScreen(): ReactNode {
 
   return (
     <Screen title="Reminders" footer={!showsCreatePrompt && <Button {...createButton} />}>
-      <ReminderList
+      <SearchableList
         query={query}
         subject="your reminders"
-        statusControl={
+        searchLabel="Search reminders"
+        header={
           <SegmentedControl<Status> options={STATUS_OPTIONS} value={status} onChange={setStatus} />
         }
         getSearchText={({ text }) => text}

@@ -6,8 +6,8 @@ import { CertificateIcon } from 'phosphor-react-native/src/icons/Certificate';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import type { ReactNode } from 'react';
 
-import { GroupedList } from '../../../components/GroupedList';
 import { Screen } from '../../../components/Screen';
+import { SearchableList } from '../../../components/SearchableList';
 import { formatCount } from '../../../formatting/counts';
 import { joinDetails } from '../../../formatting/details';
 import { NoCoursesCard } from '../NoCoursesCard';
@@ -34,9 +34,11 @@ export function ManagedCoursesScreen(): ReactNode {
         />
       }
     >
-      <GroupedList
+      <SearchableList
         query={useManagedCourses()}
         subject="the courses"
+        searchLabel="Search courses"
+        getSearchText={({ title }) => title}
         renderRow={({ id, title, lessonCount, completionCount, isPublished }) => (
           <ListRow
             title={title}

@@ -5,9 +5,9 @@ import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
 import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
 import type { ReactNode } from 'react';
 
-import { GroupedList } from '../../../components/GroupedList';
 import { QueryContent } from '../../../components/QueryContent';
 import { Screen } from '../../../components/Screen';
+import { SearchableList } from '../../../components/SearchableList';
 import { useScreenParams } from '../../../navigation/screen-definition';
 import { useUnavailableRedirect } from '../../../navigation/use-unavailable-redirect';
 import { formatCourseProgress, hasStartedCourse } from '../course-progress';
@@ -33,9 +33,11 @@ export function StaffProgressScreen(): ReactNode {
     >
       <QueryContent query={courseQuery} subject="this course">
         {({ lessons }) => (
-          <GroupedList
+          <SearchableList
             query={progressQuery}
             subject="staff progress"
+            searchLabel="Search staff"
+            getSearchText={({ displayName }) => displayName}
             renderRow={({ displayName, progress }) => (
               <ListRow
                 title={displayName}
