@@ -4,6 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { useWriteAction } from '../use-write-action';
+import { useDeferredExit } from './use-deferred-exit';
 
 interface FormActionButtonProps {
   /** Omit it on a record's own screen. */
@@ -36,11 +37,12 @@ export function FormActionButton({
   const navigation = useNavigation();
   const requestConfirmation = useConfirmation();
   const { runAction, buttonProps } = useWriteAction();
+  const { requestExit } = useDeferredExit<WriteResult>(onFinish ?? (() => navigation.goBack()));
 
-  function handleConfirm(): void {
+  function closeEditor(result: WriteResult): void {
     // Without unsaved changes, the discard guard lets the editor close.
     form?.reset();
-    runAction({ submitWrite, successMessage, onFinish: onFinish ?? navigation.goBack });
+    requestExit(result);
   }
 
   return (
@@ -57,7 +59,7 @@ export function FormActionButton({
           icon,
           hue,
           confirmLabel: label,
-          onConfirm: handleConfirm,
+          onConfirm: () => runAction({ submitWrite, successMessage, onFinish: closeEditor }),
         })
       }
     />

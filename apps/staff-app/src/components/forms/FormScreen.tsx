@@ -1,7 +1,7 @@
 import { useIsOffline, type WriteResult } from '@chalkline/api-client';
 import { Button, Stack, Text, useToast, type Hue } from '@chalkline/ui';
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 
 import { Screen, type ScreenProps } from '../Screen';
@@ -9,6 +9,7 @@ import { ScrollContent } from '../ScrollContent';
 import { getResultMessage } from '../use-write-action';
 import { createSubmitHandler } from './create-submit-handler';
 import { FormError } from './FormError';
+import { useDeferredExit } from './use-deferred-exit';
 import { useDiscardGuard } from './use-discard-guard';
 
 interface FormScreenProps<Values extends FieldValues, Response> extends Omit<
@@ -42,26 +43,20 @@ export function FormScreen<Values extends FieldValues, Response>({
   const showToast = useToast();
   const isBlocked = useIsOffline() && !worksOffline;
   const { isDirty, isSubmitting, errors } = useFormState({ control: form.control });
-  const [result, setResult] = useState<WriteResult<Response> | null>(null);
-  const submitForm = createSubmitHandler(form, async (values) => setResult(await onSubmit(values)));
   const hasFieldErrors = Object.keys(errors).some((name) => name !== 'root');
-
-  useDiscardGuard(isDirty && !result);
-
-  const finishEditing = useEffectEvent((finalResult: WriteResult<Response>) => {
-    showToast(getResultMessage(finalResult, successMessage));
+  const { isExiting, requestExit } = useDeferredExit((result: WriteResult<Response>) => {
+    showToast(getResultMessage(result, successMessage));
     if (onFinish) {
-      onFinish(finalResult);
+      onFinish(result);
     } else {
       navigation.goBack();
     }
   });
-  // An effect, because the discard guard must be off before the screen closes.
-  useEffect(() => {
-    if (result) {
-      finishEditing(result);
-    }
-  }, [result]);
+  const submitForm = createSubmitHandler(form, async (values) =>
+    requestExit(await onSubmit(values)),
+  );
+
+  useDiscardGuard(isDirty && !isExiting);
 
   return (
     <Screen
@@ -78,7 +73,7 @@ export function FormScreen<Values extends FieldValues, Response>({
             label={submitLabel}
             hue={hue}
             isLoading={isSubmitting}
-            isDisabled={isBlocked || result !== null}
+            isDisabled={isBlocked || isExiting}
             onPress={submitForm}
           />
         </>

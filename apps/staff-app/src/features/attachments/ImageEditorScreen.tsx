@@ -13,11 +13,12 @@ import { useMutation } from '@tanstack/react-query';
 import { ArrowClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowClockwise';
 import { ArrowUUpLeftIcon } from 'phosphor-react-native/src/icons/ArrowUUpLeft';
 import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useAdapters } from '../../adapters';
 import { useImageEditorStore } from '../../components/attachments/image-editor.store';
+import { useDeferredExit } from '../../components/forms/use-deferred-exit';
 import { useDiscardGuard } from '../../components/forms/use-discard-guard';
 import { Screen } from '../../components/Screen';
 import { CropCanvas } from './CropCanvas';
@@ -41,31 +42,22 @@ export function ImageEditorScreen(): ReactNode {
     () => request?.images.map((image) => createDraft(image)) ?? [],
   );
   const [selectedIndex, setSelectedIndex] = useState(0);
-  const {
-    mutate,
-    data: attachments,
-    isPending,
-    isError,
-  } = useMutation({ mutationFn: () => renderDrafts(files, drafts) });
+  const { isExiting, requestExit } = useDeferredExit((attachments: LocalAttachment[]) => {
+    request?.onFinish(attachments);
+    navigation.goBack();
+  });
+  const { mutate, isPending, isError } = useMutation({
+    mutationFn: () => renderDrafts(files, drafts),
+    onSuccess: (attachments) => requestExit(attachments),
+  });
   const draft = drafts[selectedIndex];
   const hasSeveralDrafts = drafts.length > 1;
 
   useDiscardGuard(
-    !attachments && drafts.some((item) => hasImageEdits(item) || item.description !== ''),
+    !isExiting && drafts.some((item) => hasImageEdits(item) || item.description !== ''),
   );
   // The swipe that goes back on iOS would compete with a drag of the crop frame.
   useEffect(() => navigation.setOptions({ gestureEnabled: false }), [navigation]);
-
-  const finishEditing = useEffectEvent((renderedAttachments: LocalAttachment[]) => {
-    request?.onFinish(renderedAttachments);
-    navigation.goBack();
-  });
-  // An effect, because the discard guard must be off before the screen closes.
-  useEffect(() => {
-    if (attachments) {
-      finishEditing(attachments);
-    }
-  }, [attachments]);
 
   function updateDraft(updatedDraft: ImageDraft): void {
     setDrafts(drafts.map((item) => (item.id === updatedDraft.id ? updatedDraft : item)));

@@ -1,4 +1,4 @@
-import { useSubmitWrite, type WriteResult } from '@chalkline/api-client';
+import { useSubmitWrite } from '@chalkline/api-client';
 import {
   addGroupMembersWrite,
   createGroupWrite,
@@ -6,9 +6,10 @@ import {
 } from '@chalkline/api-client/chat';
 import { Button, TextField } from '@chalkline/ui';
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import type { TextInput } from 'react-native';
 
+import { useDeferredExit } from '../../../components/forms/use-deferred-exit';
 import { useDiscardGuard } from '../../../components/forms/use-discard-guard';
 import { RecordLoader } from '../../../components/RecordLoader';
 import { Screen } from '../../../components/Screen';
@@ -27,10 +28,9 @@ export function NewGroupScreen(): ReactNode {
   const createGroup = useSubmitWrite(createGroupWrite);
   const { runAction, buttonProps } = useWriteAction<{ id: string }>();
   const hasName = name.trim() !== '';
-  const onFinish = useGuardedExit(
-    hasName || memberIds.length > 0,
-    useOpenCreatedRecord('Conversation'),
-  );
+  const { isExiting, requestExit } = useDeferredExit(useOpenCreatedRecord('Conversation'));
+
+  useDiscardGuard((hasName || memberIds.length > 0) && !isExiting);
 
   function submitGroup(): void {
     setIsSubmitted(true);
@@ -39,7 +39,10 @@ export function NewGroupScreen(): ReactNode {
       return;
     }
     const summary = { title: `New group: ${name}`, detail: formatSelection(memberIds) };
-    runAction({ submitWrite: () => createGroup({ body: { name, memberIds } }, summary), onFinish });
+    runAction({
+      submitWrite: () => createGroup({ body: { name, memberIds } }, summary),
+      onFinish: requestExit,
+    });
   }
 
   return (
@@ -78,7 +81,9 @@ export function AddGroupMembersScreen(): ReactNode {
   const [memberIds, setMemberIds] = useState<string[]>([]);
   const addMembers = useSubmitWrite(addGroupMembersWrite);
   const { runAction, buttonProps } = useWriteAction();
-  const onFinish = useGuardedExit(memberIds.length > 0, () => navigation.goBack());
+  const { isExiting, requestExit } = useDeferredExit(() => navigation.goBack());
+
+  useDiscardGuard(memberIds.length > 0 && !isExiting);
 
   function submitMembers(groupName: string): void {
     const variables = { path: { conversation_id: id }, body: { memberIds } };
@@ -86,7 +91,7 @@ export function AddGroupMembersScreen(): ReactNode {
     runAction({
       submitWrite: () => addMembers(variables, summary),
       successMessage: `${formatCount(memberIds.length, 'member')} added`,
-      onFinish,
+      onFinish: requestExit,
     });
   }
 
@@ -114,22 +119,6 @@ export function AddGroupMembersScreen(): ReactNode {
       )}
     </RecordLoader>
   );
-}
-
-/** Guards unsaved changes, and returns a function that lifts the guard and then calls `onExit`. */
-function useGuardedExit<Response>(
-  hasChanges: boolean,
-  onExit: (result: WriteResult<Response>) => void,
-): (result: WriteResult<Response>) => void {
-  const [result, setResult] = useState<WriteResult<Response> | null>(null);
-  const exitScreen = useEffectEvent(onExit);
-  useDiscardGuard(hasChanges && !result);
-  useEffect(() => {
-    if (result) {
-      exitScreen(result);
-    }
-  }, [result]);
-  return setResult;
 }
 
 function formatSelection({ length }: readonly string[]): string {
