@@ -31,8 +31,7 @@ import { ReopenButton, SubmitButton } from './SheetButtons';
 export function AttendanceSheetScreen(): ReactNode {
   const params = useScreenParams<'AttendanceSheet'>();
   const today = useSchoolTime().date;
-  const [classId = GATE, date = today] =
-    'id' in params ? params.id.split('_') : [params.classId, params.date];
+  const [classId = GATE, date = today] = params.id?.split('_') ?? [params.classId, params.date];
   const query = useAttendanceSheet(date, classId);
   return (
     <RecordLoader query={query} title="Attendance" subject="this register">

@@ -1,5 +1,5 @@
 import { expect, jest, test } from '@jest/globals';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { pressButton } from '../../../test/interactions';
 import { mockServer, openScreen, renderSignedInApp } from '../../../test/render-app';
@@ -22,7 +22,7 @@ async function renderWithRoster(classValues = {}) {
     ...classValues,
   };
   mockServer.respond('GET /attendance/roster', { classes: [rosterClass], students: STUDENTS });
-  await renderSignedInApp(['officer']);
+  return renderSignedInApp(['officer']);
 }
 
 async function openSheet({ sheet = {}, rosterClass = {} } = {}) {
@@ -127,4 +127,12 @@ test('an unsent late arrival shows in the overview', async () => {
   await pressButton('Mark late');
 
   expect(await screen.findByText('5B · Late · arrived 08:04')).toBeVisible();
+});
+
+test('a link without an id opens the gate sheet', async () => {
+  const { notifications } = await renderWithRoster();
+
+  act(() => notifications.tapNotification({ deepLink: 'app://attendance' }));
+
+  expect(await screen.findByText('Attendance · Gate')).toBeVisible();
 });

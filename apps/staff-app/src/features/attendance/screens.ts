@@ -8,8 +8,8 @@ import { LateArrivalScreen } from './LateArrivalScreen';
 declare global {
   interface ScreenParams {
     Attendance: undefined;
-    /** `date` defaults to today. A deep link gives both values as `id`: `<classId>_<date>`. */
-    AttendanceSheet: { classId: string; date?: string } | { id: string };
+    /** Defaults to today's gate sheet. A deep link gives both values as `id`: `<classId>_<date>`. */
+    AttendanceSheet: { classId?: string; date?: string; id?: string };
     LateArrival: undefined;
   }
 }
