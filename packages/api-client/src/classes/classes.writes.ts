@@ -7,6 +7,8 @@ const LIST_QUERIES: readonly OperationId[] = [
   'listTimetableClasses',
   'listSlots',
   'getSchoolSummary',
+  'getAttendanceRoster',
+  'getAttendanceOverview',
 ];
 const CLASS_QUERIES: readonly OperationId[] = [
   ...LIST_QUERIES,

@@ -13,6 +13,8 @@ const STUDENT_QUERIES: readonly OperationId[] = [
   'getSchoolSummary',
   'getDriverSchedule',
   'getTripRoster',
+  'getAttendanceRoster',
+  'getAttendanceOverview',
 ];
 
 export const createStudentWrite = defineWrite({

@@ -8,6 +8,7 @@ const SLOT_QUERIES: readonly OperationId[] = [
   'listClasses',
   'getClass',
   'getSchoolSummary',
+  'getAttendanceRoster',
 ];
 
 export const createSlotWrite = defineWrite({

@@ -108,3 +108,16 @@ test('a whole class moves in one write', async () => {
     { classId: 'class-2', studentIds: ['student-1', 'student-2'] },
   ]);
 });
+
+test('a saved student appears on the cached attendance sheet', async () => {
+  mockServer.respond('GET /attendance/roster', { classes: [], students: [] });
+  await openEditor();
+  await screen.findByDisplayValue('Adam Reed');
+  const students = [{ studentId: ADAM.id, fullName: ADAM.fullName, classId: ADAM.classId }];
+  mockServer.respond('GET /attendance/roster', { classes: [], students });
+
+  await saveStudent();
+  openScreen('AttendanceSheet', { classId: 'gate' });
+
+  expect(await screen.findByRole('radio', { name: 'Adam Reed present' })).toBeChecked();
+});
