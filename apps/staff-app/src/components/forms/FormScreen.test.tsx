@@ -46,3 +46,14 @@ test('asks before discarding changes', async () => {
 
   expect(await screen.findByText('Discard your changes?')).toBeVisible();
 });
+
+test('refuses a blank required text without a request', async () => {
+  await renderSignedInApp(['admin']);
+  openScreen('SubjectEditor');
+  await fillField('Subject name', '  ');
+
+  await pressButton('Save subject');
+
+  expect(await screen.findByText('Enter the subject’s name.')).toBeVisible();
+  expect(mockServer.listRequests('POST /subjects')).toEqual([]);
+});

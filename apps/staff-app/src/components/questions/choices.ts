@@ -1,3 +1,4 @@
+export const MAX_QUESTION_LENGTH = 500;
 export const MIN_OPTION_COUNT = 2;
 export const MAX_OPTION_COUNT = 6;
 

@@ -6,6 +6,7 @@ import { useForm } from 'react-hook-form';
 import { createSubmitHandler } from '../../components/forms/create-submit-handler';
 import { FormError } from '../../components/forms/FormError';
 import { FormTextField } from '../../components/forms/FormTextField';
+import { requireText } from '../../components/forms/text-rules';
 import { SchoolSplash } from '../../components/SchoolSplash';
 import { SignInLayout } from './SignInLayout';
 
@@ -30,7 +31,7 @@ export function SchoolCodeScreen({ footer }: { footer: ReactNode }): ReactNode {
       <FormTextField
         control={form.control}
         name="code"
-        rules={{ required: 'Enter your school code.' }}
+        rules={requireText('Enter your school code.')}
         label="School code"
         autoCapitalize="characters"
         autoCorrect={false}

@@ -7,6 +7,7 @@ import { useForm } from 'react-hook-form';
 import { createSubmitHandler } from '../../components/forms/create-submit-handler';
 import { FormError } from '../../components/forms/FormError';
 import { FormTextField } from '../../components/forms/FormTextField';
+import { requireText } from '../../components/forms/text-rules';
 import { SchoolSplash } from '../../components/SchoolSplash';
 import { SignInLayout } from './SignInLayout';
 
@@ -47,7 +48,7 @@ export function SignInScreen({ school, footer }: SignInScreenProps): ReactNode {
       <FormTextField
         control={form.control}
         name="username"
-        rules={{ required: 'Enter your username.' }}
+        rules={requireText('Enter your username.')}
         label="Username"
         autoCapitalize="none"
         autoComplete="username"

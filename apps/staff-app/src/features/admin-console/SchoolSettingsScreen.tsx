@@ -9,6 +9,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { FormChoiceField, FormMultiChoiceField } from '../../components/forms/FormChoiceField';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { FormTextField } from '../../components/forms/FormTextField';
+import { requireText } from '../../components/forms/text-rules';
 import { joinDetails } from '../../formatting/details';
 import { formatShortWeekday, WEEKDAYS } from '../../formatting/weekdays';
 import { RegionFields } from './RegionFields';
@@ -46,7 +47,7 @@ export function SchoolSettingsScreen(): ReactNode {
         <FormTextField
           control={form.control}
           name="name"
-          rules={{ required: 'Enter the school’s name.' }}
+          rules={requireText('Enter the school’s name.')}
           label="School name"
           autoCapitalize="words"
         />

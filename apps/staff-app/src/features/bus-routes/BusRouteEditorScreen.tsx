@@ -17,6 +17,7 @@ import { FormActionButton } from '../../components/forms/FormActionButton';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { FormStaffField } from '../../components/forms/FormStaffField';
 import { FormTextField } from '../../components/forms/FormTextField';
+import { requireText } from '../../components/forms/text-rules';
 import { RecordLoader } from '../../components/RecordLoader';
 import { joinDetails } from '../../formatting/details';
 import { useScreenParams } from '../../navigation/screen-definition';
@@ -72,7 +73,7 @@ function RouteForm({ route }: { route?: RouteResponse }): ReactNode {
         <FormTextField
           control={form.control}
           name="name"
-          rules={{ required: 'Enter the route’s name.' }}
+          rules={requireText('Enter the route’s name.')}
           label="Route name"
           autoCapitalize="words"
         />

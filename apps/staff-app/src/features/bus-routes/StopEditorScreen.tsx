@@ -12,6 +12,7 @@ import { useForm } from 'react-hook-form';
 import { FormActionButton } from '../../components/forms/FormActionButton';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { FormTextField } from '../../components/forms/FormTextField';
+import { requireText } from '../../components/forms/text-rules';
 import { RecordLoader } from '../../components/RecordLoader';
 import { joinDetails } from '../../formatting/details';
 import { useScreenParams } from '../../navigation/screen-definition';
@@ -56,7 +57,7 @@ function StopForm({ route, stopId }: { route: RouteResponse; stopId?: string }):
       <FormTextField
         control={form.control}
         name="name"
-        rules={{ required: 'Enter the stop’s name.' }}
+        rules={requireText('Enter the stop’s name.')}
         label="Stop name"
         autoCapitalize="words"
       />

@@ -14,6 +14,7 @@ import { useForm } from 'react-hook-form';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { FormStaffField, TEACHING_ROLES } from '../../components/forms/FormStaffField';
 import { FormTextField } from '../../components/forms/FormTextField';
+import { requireText } from '../../components/forms/text-rules';
 import { RecordLoader } from '../../components/RecordLoader';
 import { joinDetails } from '../../formatting/details';
 import { useScreenParams } from '../../navigation/screen-definition';
@@ -70,7 +71,7 @@ function ClassForm({ schoolClass }: { schoolClass?: ClassResponse }): ReactNode 
         <FormTextField
           control={form.control}
           name="name"
-          rules={{ required: 'Enter the class’s name.' }}
+          rules={requireText('Enter the class’s name.')}
           label="Class name"
           hint="Such as 5B or Year 7 Oak."
           autoCapitalize="words"

@@ -16,6 +16,7 @@ import { FormDateTimeField } from '../../components/forms/FormDateTimeField';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { FormStaffField } from '../../components/forms/FormStaffField';
 import { FormTextField } from '../../components/forms/FormTextField';
+import { requireText } from '../../components/forms/text-rules';
 import { RecordLoader } from '../../components/RecordLoader';
 import { formatLongDate, shiftDate } from '../../formatting/dates';
 import { useScreenParams } from '../../navigation/screen-definition';
@@ -79,7 +80,13 @@ function DutyForm({ duty }: { duty?: DutyResponse }): ReactNode {
             );
       }}
     >
-      <FormTextField control={control} name="place" label="Place" placeholder="Main gate" />
+      <FormTextField
+        control={control}
+        name="place"
+        rules={requireText('Enter the place.')}
+        label="Place"
+        placeholder="Main gate"
+      />
       <FormStaffField
         control={control}
         name="officerId"

@@ -8,6 +8,7 @@ import { useForm } from 'react-hook-form';
 import { createSubmitHandler } from '../../components/forms/create-submit-handler';
 import { FormError } from '../../components/forms/FormError';
 import { FormTextField } from '../../components/forms/FormTextField';
+import { requireText } from '../../components/forms/text-rules';
 import { getResultMessage } from '../../components/use-write-action';
 
 const MAX_REASON_LENGTH = 500;
@@ -50,7 +51,7 @@ export function RejectSheet({ reminder, onDismiss, onFinish }: RejectSheetProps)
       <FormTextField
         control={form.control}
         name="reason"
-        rules={{ validate: (reason) => reason.trim() !== '' || 'Give a reason.' }}
+        rules={requireText('Give a reason.', MAX_REASON_LENGTH)}
         label="Reason"
         multiline
         maxLength={MAX_REASON_LENGTH}

@@ -18,6 +18,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { FormAttachmentField } from '../../components/forms/FormAttachmentField';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { FormTextField } from '../../components/forms/FormTextField';
+import { requireText } from '../../components/forms/text-rules';
 import { QueryPlaceholder } from '../../components/QueryPlaceholder';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
@@ -91,7 +92,7 @@ function ReminderForm({ reminder }: { reminder?: ReminderResponse }): ReactNode 
       <FormTextField
         control={form.control}
         name="text"
-        rules={{ validate: (text) => text.trim() !== '' || 'Write what to remind you about.' }}
+        rules={requireText('Write what to remind you about.', MAX_TEXT_LENGTH)}
         label="Remind me to"
         multiline
         maxLength={MAX_TEXT_LENGTH}

@@ -7,7 +7,10 @@ import { useForm } from 'react-hook-form';
 
 import { FormScreen } from '../../components/forms/FormScreen';
 import { FormTextField } from '../../components/forms/FormTextField';
+import { requireText } from '../../components/forms/text-rules';
 import { useScreenParams } from '../../navigation/screen-definition';
+
+const MAX_NOTE_LENGTH = 500;
 
 export function ResolveAlertScreen(): ReactNode {
   const { id, title } = useScreenParams<'ResolveAlert'>();
@@ -30,7 +33,7 @@ export function ResolveAlertScreen(): ReactNode {
       <FormTextField
         control={form.control}
         name="note"
-        rules={{ required: 'Say where the child is.' }}
+        rules={requireText('Say where the child is.', MAX_NOTE_LENGTH)}
         label="Where is the child?"
         hint="Resolve this only once you know. Your note stays on the student’s record."
         multiline

@@ -8,6 +8,7 @@ import { useState, type ReactNode } from 'react';
 import { useFieldArray, type Control } from 'react-hook-form';
 
 import { FormTextField } from '../../components/forms/FormTextField';
+import { requireText } from '../../components/forms/text-rules';
 import { GuardianSearch } from './GuardianSearch';
 import { createGuardianValues, type StudentValues } from './student-values';
 
@@ -42,7 +43,7 @@ export function GuardianFields({ control }: { control: Control<StudentValues> })
           <FormTextField
             control={control}
             name={`guardians.${index}.name`}
-            rules={{ required: 'Enter the guardian’s name.' }}
+            rules={requireText('Enter the guardian’s name.')}
             label="Guardian’s name"
             autoCapitalize="words"
             autoCorrect={false}

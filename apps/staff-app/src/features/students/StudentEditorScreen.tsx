@@ -17,6 +17,7 @@ import { FormActionButton } from '../../components/forms/FormActionButton';
 import { FormClassField } from '../../components/forms/FormClassField';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { FormTextField } from '../../components/forms/FormTextField';
+import { requireText } from '../../components/forms/text-rules';
 import { NoClassesCard } from '../../components/NoClassesCard';
 import { RecordLoader } from '../../components/RecordLoader';
 import { useScreenParams } from '../../navigation/screen-definition';
@@ -76,7 +77,7 @@ function StudentForm({
         <FormTextField
           control={form.control}
           name="fullName"
-          rules={{ required: 'Enter the student’s name.' }}
+          rules={requireText('Enter the student’s name.')}
           label="Full name"
           autoCapitalize="words"
           autoCorrect={false}

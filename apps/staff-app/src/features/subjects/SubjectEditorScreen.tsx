@@ -13,6 +13,7 @@ import { useForm } from 'react-hook-form';
 import { FormActionButton } from '../../components/forms/FormActionButton';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { FormTextField } from '../../components/forms/FormTextField';
+import { requireText } from '../../components/forms/text-rules';
 import { useScreenParams } from '../../navigation/screen-definition';
 
 export function SubjectEditorScreen(): ReactNode {
@@ -42,7 +43,7 @@ export function SubjectEditorScreen(): ReactNode {
         <FormTextField
           control={form.control}
           name="name"
-          rules={{ required: 'Enter the subject’s name.' }}
+          rules={requireText('Enter the subject’s name.')}
           label="Subject name"
           hint={subject && 'A new name shows everywhere this subject is used.'}
           autoCapitalize="words"

@@ -23,6 +23,7 @@ import { FormScreen } from '../../components/forms/FormScreen';
 import { FormStaffField, TEACHING_ROLES } from '../../components/forms/FormStaffField';
 import { FormSubjectField } from '../../components/forms/FormSubjectField';
 import { FormTextField } from '../../components/forms/FormTextField';
+import { requireText } from '../../components/forms/text-rules';
 import { RecordLoader } from '../../components/RecordLoader';
 import { joinDetails } from '../../formatting/details';
 import { formatShortWeekday, formatWeekday } from '../../formatting/weekdays';
@@ -94,7 +95,7 @@ function SlotForm({
         <FormSubjectField
           control={form.control}
           name="subject"
-          rules={{ required: 'Choose or type a subject.' }}
+          rules={requireText('Choose or type a subject.')}
           label="Subject"
         />
         <FormStaffField

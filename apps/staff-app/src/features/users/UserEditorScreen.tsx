@@ -19,6 +19,7 @@ import { useForm, useWatch, type Control } from 'react-hook-form';
 import { FormMultiChoiceField } from '../../components/forms/FormChoiceField';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { FormTextField } from '../../components/forms/FormTextField';
+import { requireText } from '../../components/forms/text-rules';
 import { RecordLoader } from '../../components/RecordLoader';
 import { joinDetails } from '../../formatting/details';
 import { formatRoles, ROLE_LABELS } from '../../formatting/roles';
@@ -101,7 +102,7 @@ function UserForm({ user }: { user?: UserResponse }): ReactNode {
         <FormTextField
           control={form.control}
           name="displayName"
-          rules={{ required: 'Enter their name.' }}
+          rules={requireText('Enter their name.')}
           label="Full name"
           autoCapitalize="words"
           autoCorrect={false}
@@ -109,7 +110,7 @@ function UserForm({ user }: { user?: UserResponse }): ReactNode {
         <FormTextField
           control={form.control}
           name="username"
-          rules={{ required: 'Enter a username.' }}
+          rules={requireText('Enter a username.')}
           label="Username"
           hint="They type this to sign in."
           autoCapitalize="none"

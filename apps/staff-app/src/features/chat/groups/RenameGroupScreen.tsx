@@ -5,6 +5,7 @@ import { useForm } from 'react-hook-form';
 
 import { FormScreen } from '../../../components/forms/FormScreen';
 import { FormTextField } from '../../../components/forms/FormTextField';
+import { requireText } from '../../../components/forms/text-rules';
 import { RecordLoader } from '../../../components/RecordLoader';
 import { useScreenParams } from '../../../navigation/screen-definition';
 import { GROUP_NAME_PROPS, MISSING_NAME_MESSAGE } from './name-field';
@@ -38,7 +39,7 @@ function NameForm({ group }: { group: ConversationResponse }): ReactNode {
         {...GROUP_NAME_PROPS}
         control={form.control}
         name="name"
-        rules={{ required: MISSING_NAME_MESSAGE }}
+        rules={requireText(MISSING_NAME_MESSAGE)}
         autoFocus
       />
     </FormScreen>

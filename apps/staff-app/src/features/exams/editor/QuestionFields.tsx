@@ -8,13 +8,12 @@ import { useFieldArray, useFormState, useWatch, type Control } from 'react-hook-
 import { FormTextField } from '../../../components/forms/FormTextField';
 import { OrderedItemCard } from '../../../components/forms/OrderedItemCard';
 import { requireText } from '../../../components/forms/text-rules';
-import { EMPTY_CHOICES } from '../../../components/questions/choices';
+import { EMPTY_CHOICES, MAX_QUESTION_LENGTH } from '../../../components/questions/choices';
 import { FormChoicesField } from '../../../components/questions/FormChoicesField';
 import { formatQuestionTotals } from '../exam-text';
 import { buildQuestionRequests, validatePoints, type ExamValues } from './exam-form';
 
 const MAX_QUESTION_COUNT = 100;
-const MAX_QUESTION_LENGTH = 500;
 
 export function QuestionFields({ control }: { control: Control<ExamValues> }): ReactNode {
   const questions = useFieldArray({

@@ -6,6 +6,7 @@ import { useForm } from 'react-hook-form';
 import { FormScreen } from '../../../components/forms/FormScreen';
 import { FormStaffField } from '../../../components/forms/FormStaffField';
 import { FormTextField } from '../../../components/forms/FormTextField';
+import { requireText } from '../../../components/forms/text-rules';
 
 export function AwardCertificateScreen(): ReactNode {
   const form = useForm({ defaultValues: { userId: '', title: '' } });
@@ -31,6 +32,7 @@ export function AwardCertificateScreen(): ReactNode {
       <FormTextField
         control={form.control}
         name="title"
+        rules={requireText('Enter the achievement.')}
         label="Achievement"
         placeholder="Ten years of safe driving"
         hint="Printed after “is recognised for”."

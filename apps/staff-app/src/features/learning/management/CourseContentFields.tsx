@@ -5,11 +5,13 @@ import { useFieldArray, type Control } from 'react-hook-form';
 
 import { FormTextField } from '../../../components/forms/FormTextField';
 import { OrderedItemCard } from '../../../components/forms/OrderedItemCard';
-import { EMPTY_CHOICES } from '../../../components/questions/choices';
+import { requireText } from '../../../components/forms/text-rules';
+import { EMPTY_CHOICES, MAX_QUESTION_LENGTH } from '../../../components/questions/choices';
 import { FormChoicesField } from '../../../components/questions/FormChoicesField';
 import type { CourseFormValues } from './course-form';
 
 const MAX_LESSON_COUNT = 20;
+const MAX_LESSON_LENGTH = 10_000;
 const MAX_QUESTION_COUNT = 30;
 const ADD_BUTTON_PROPS = { icon: PlusIcon, variant: 'tonal', hue: 'teaching' } as const;
 
@@ -20,10 +22,16 @@ export function LessonFields({ control }: { control: Control<CourseFormValues> }
       <SectionLabel label="Lessons" />
       {lessons.fields.map(({ id }, index) => (
         <OrderedItemCard key={id} itemName="Lesson" index={index} fieldArray={lessons}>
-          <FormTextField control={control} name={`lessons.${index}.title`} label="Lesson title" />
+          <FormTextField
+            control={control}
+            name={`lessons.${index}.title`}
+            rules={requireText('Give the lesson a title.')}
+            label="Lesson title"
+          />
           <FormTextField
             control={control}
             name={`lessons.${index}.body`}
+            rules={requireText('Write the lesson.', MAX_LESSON_LENGTH)}
             label="Lesson text"
             hint="Leave an empty line between paragraphs."
             multiline
@@ -50,6 +58,7 @@ export function QuestionFields({ control }: { control: Control<CourseFormValues>
           <FormTextField
             control={control}
             name={`questions.${index}.text`}
+            rules={requireText('Write the question.', MAX_QUESTION_LENGTH)}
             label="Question"
             multiline
           />

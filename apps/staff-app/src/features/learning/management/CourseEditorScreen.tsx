@@ -14,6 +14,7 @@ import { useController, useForm } from 'react-hook-form';
 import { FormActionButton } from '../../../components/forms/FormActionButton';
 import { FormScreen } from '../../../components/forms/FormScreen';
 import { FormTextField } from '../../../components/forms/FormTextField';
+import { requireText } from '../../../components/forms/text-rules';
 import { RecordLoader } from '../../../components/RecordLoader';
 import { useScreenParams } from '../../../navigation/screen-definition';
 import { buildCourseRequest, createCourseValues, summarizeCourse } from './course-form';
@@ -58,7 +59,12 @@ function CourseForm({ course }: { course?: ManagedCourseResponse }): ReactNode {
           : createCourse({ body }, summary);
       }}
     >
-      <FormTextField control={control} name="title" label="Title" />
+      <FormTextField
+        control={control}
+        name="title"
+        rules={requireText('Enter a title.')}
+        label="Title"
+      />
       <FormTextField
         control={control}
         name="description"
