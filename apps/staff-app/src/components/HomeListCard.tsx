@@ -1,7 +1,8 @@
 import type { QueryState } from '@chalkline/api-client';
-import { Banner, Button, ListGroup, SectionLabel, Skeleton } from '@chalkline/ui';
-import { CloudWarningIcon } from 'phosphor-react-native/src/icons/CloudWarning';
+import { Button, ListGroup, SectionLabel, Skeleton } from '@chalkline/ui';
 import { Fragment, type ReactNode } from 'react';
+
+import { RetryBanner } from './RetryBanner';
 
 const MAX_ROW_COUNT = 3;
 
@@ -17,19 +18,15 @@ interface HomeListCardProps<Item> {
 /** The first rows of a list on Home. Renders nothing for an empty list. */
 export function HomeListCard<Item extends { id: string }>({
   label,
-  query: { data: items, error, refetch },
+  query,
   subject,
   renderRow,
   onSeeAll,
 }: HomeListCardProps<Item>): ReactNode {
+  const items = query.data;
   if (!items) {
-    return error ? (
-      <Banner
-        hue="neutral"
-        icon={CloudWarningIcon}
-        message={`Couldn’t load ${subject}. Tap to reload.`}
-        onPress={() => void refetch()}
-      />
+    return query.error ? (
+      <RetryBanner query={query} subject={subject} />
     ) : (
       <Skeleton rowCount={1} />
     );

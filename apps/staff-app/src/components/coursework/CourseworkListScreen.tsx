@@ -5,7 +5,6 @@ import {
   StateCard,
   type ButtonProps,
   type Icon,
-  type Option,
 } from '@chalkline/ui';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import type { ReactElement, ReactNode } from 'react';
@@ -14,15 +13,11 @@ import { joinDetails } from '../../formatting/details';
 import { GroupedList, type GroupedListProps } from '../GroupedList';
 import { NoClassesCard } from '../NoClassesCard';
 import { NoMatchesCard } from '../NoMatchesCard';
+import { PERIOD_OPTIONS, type Period } from '../periods';
 import { Screen } from '../Screen';
 import { MAX_ITEMS_WITHOUT_SEARCH } from '../SearchableList';
 import { useTeachingClasses } from './coursework';
-import type { CourseworkFilter, Period } from './use-coursework-filter';
-
-const PERIOD_OPTIONS: readonly Option<Period>[] = [
-  { value: 'upcoming', label: 'Upcoming' },
-  { value: 'past', label: 'Past' },
-];
+import type { CourseworkFilter } from './use-coursework-filter';
 
 interface CourseworkListScreenProps<Item> extends Omit<
   GroupedListProps<Item>,

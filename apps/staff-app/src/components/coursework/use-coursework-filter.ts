@@ -1,8 +1,7 @@
 import { useState } from 'react';
 
+import type { Period } from '../periods';
 import { useDebouncedSearch } from '../use-debounced-search';
-
-export type Period = 'upcoming' | 'past';
 
 export interface CourseworkFilter {
   /** The query parameters of the list operation. */

@@ -1,9 +1,9 @@
 import type { QueryState } from '@chalkline/api-client';
-import { Banner, Stack, type FieldProps } from '@chalkline/ui';
-import { CloudWarningIcon } from 'phosphor-react-native/src/icons/CloudWarning';
+import { Stack, type FieldProps } from '@chalkline/ui';
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
+import { RetryBanner } from '../RetryBanner';
 import type { SelectOption } from '../SelectSheet';
 import type { FormFieldProps } from './form-field-props';
 import { FormSelectField } from './FormSelectField';
@@ -17,28 +17,21 @@ interface QuerySelectProps<Data> extends FieldProps {
 
 /** A `FormSelectField` whose options come from the server. */
 export function FormQuerySelectField<Values extends FieldValues, Data>({
-  query: { data, error, refetch },
+  query,
   getOptions,
   noneLabel,
   ...fieldProps
 }: FormFieldProps<Values, string> & QuerySelectProps<Data>): ReactNode {
   const noneOptions = noneLabel ? [{ value: '', label: noneLabel }] : [];
-  const hasFailed = !data && Boolean(error);
+  const { data, error } = query;
   return (
     <Stack gap="sm">
       <FormSelectField
         {...fieldProps}
         options={data ? [...noneOptions, ...getOptions(data)] : noneOptions}
-        placeholder={data || hasFailed ? undefined : 'Loading…'}
+        placeholder={data || error ? undefined : 'Loading…'}
       />
-      {hasFailed && (
-        <Banner
-          hue="error"
-          icon={CloudWarningIcon}
-          message="Couldn’t load the choices. Tap to try again."
-          onPress={() => void refetch()}
-        />
-      )}
+      <RetryBanner query={query} subject="the choices" />
     </Stack>
   );
 }

@@ -1,10 +1,10 @@
 import { useAccount } from '@chalkline/api-client';
 import { useSchoolSummary } from '@chalkline/api-client/schools';
-import { AreaTile, Banner, Row } from '@chalkline/ui';
+import { AreaTile, Row } from '@chalkline/ui';
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { CloudWarningIcon } from 'phosphor-react-native/src/icons/CloudWarning';
 import type { ReactNode } from 'react';
 
+import { RetryBanner } from '../../components/RetryBanner';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { joinDetails } from '../../formatting/details';
@@ -14,20 +14,14 @@ import { SetupChecklist } from './SetupChecklist';
 export function AdminConsoleScreen(): ReactNode {
   const navigation = useNavigation();
   const { school } = useAccount();
-  const { data: summary, error, refetch } = useSchoolSummary();
+  const query = useSchoolSummary();
+  const summary = query.data;
 
   return (
     <Screen title="Admin Console" subtitle={joinDetails(school.name, `Code ${school.code}`)}>
-      <ScrollContent onRefresh={refetch}>
+      <ScrollContent onRefresh={query.refetch}>
         {summary && <SetupChecklist summary={summary} />}
-        {!summary && Boolean(error) && (
-          <Banner
-            hue="error"
-            icon={CloudWarningIcon}
-            message="Couldn’t load your school’s totals. Tap to try again."
-            onPress={() => void refetch()}
-          />
-        )}
+        <RetryBanner query={query} subject="your school’s totals" />
         <Row wraps>
           {CONSOLE_TILES.map(({ screenName, description, formatSummary, ...tile }) => (
             <AreaTile

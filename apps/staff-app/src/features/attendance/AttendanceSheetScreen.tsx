@@ -35,12 +35,14 @@ export function AttendanceSheetScreen(): ReactNode {
   const query = useAttendanceSheet(date, classId);
   return (
     <RecordLoader query={query} title="Attendance" subject="this register">
-      {(sheet) => <Sheet key={`${classId}/${date}`} sheet={sheet} onRefresh={query.refetch} />}
+      {(sheet) => (
+        <SheetContent key={`${classId}/${date}`} sheet={sheet} onRefresh={query.refetch} />
+      )}
     </RecordLoader>
   );
 }
 
-function Sheet({
+function SheetContent({
   sheet,
   onRefresh,
 }: {

@@ -1,22 +1,16 @@
 import { useHasRole, useSchoolTime } from '@chalkline/api-client';
 import { useDuties } from '@chalkline/api-client/duties';
-import { IconButton, SegmentedControl, StateCard, type Option } from '@chalkline/ui';
+import { IconButton, SegmentedControl, StateCard } from '@chalkline/ui';
 import { useNavigation } from '@react-navigation/native';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import { ShieldCheckIcon } from 'phosphor-react-native/src/icons/ShieldCheck';
 import { useState, type ReactNode } from 'react';
 
 import { GroupedList } from '../../components/GroupedList';
+import { PERIOD_OPTIONS, type Period } from '../../components/periods';
 import { Screen } from '../../components/Screen';
 import { formatRelativeDate } from '../../formatting/dates';
 import { DutyRow } from './DutyRow';
-
-type Period = 'upcoming' | 'past';
-
-const PERIODS: Option<Period>[] = [
-  { value: 'upcoming', label: 'Upcoming' },
-  { value: 'past', label: 'Past' },
-];
 
 export function DutiesScreen(): ReactNode {
   const navigation = useNavigation();
@@ -35,7 +29,7 @@ export function DutiesScreen(): ReactNode {
       <GroupedList
         query={useDuties({ period })}
         subject="the duties"
-        header={<SegmentedControl options={PERIODS} value={period} onChange={setPeriod} />}
+        header={<SegmentedControl options={PERIOD_OPTIONS} value={period} onChange={setPeriod} />}
         getSectionLabel={({ date }) => formatRelativeDate(date, today)}
         renderRow={(duty) => (
           <DutyRow

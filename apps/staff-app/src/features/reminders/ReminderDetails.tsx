@@ -21,8 +21,9 @@ import type { ReactNode } from 'react';
 
 import { AttachmentList } from '../../components/attachments/AttachmentList';
 import { formatRelativeDate } from '../../formatting/dates';
+import { formatInlineTimestamp } from '../../formatting/timestamps';
 import { ApprovalPill } from './ApprovalPill';
-import { formatDueTime, getDueSection } from './due-times';
+import { getDueSection } from './due-times';
 
 /** A reminder's text, due time and photos. */
 export function ReminderCard({ reminder }: { reminder: ReminderResponse }): ReactNode {
@@ -36,7 +37,7 @@ export function ReminderCard({ reminder }: { reminder: ReminderResponse }): Reac
       <Row>
         <IconBlob icon={AlarmIcon} hue="warning" />
         <Stack isFlexible>
-          <Text>{`Due ${formatDueTime(reminder, now.date)}`}</Text>
+          <Text>{`Due ${formatInlineTimestamp(reminder.dueAt, now.date)}`}</Text>
         </Stack>
         {isOverdue && <Pill hue="error" label="Overdue" />}
         {reminder.doneAt ? <Pill hue="success" icon={CheckIcon} label="Done" /> : null}

@@ -19,11 +19,8 @@ import { FormAttachmentField } from '../../components/forms/FormAttachmentField'
 import { FormScreen } from '../../components/forms/FormScreen';
 import { FormTextField } from '../../components/forms/FormTextField';
 import { requireText } from '../../components/forms/text-rules';
-import { QueryPlaceholder } from '../../components/QueryPlaceholder';
-import { Screen } from '../../components/Screen';
-import { ScrollContent } from '../../components/ScrollContent';
+import { RecordLoader } from '../../components/RecordLoader';
 import { useScreenParams } from '../../navigation/screen-definition';
-import { useUnavailableRedirect } from '../../navigation/use-unavailable-redirect';
 import {
   createReminderRequest,
   createReminderValues,
@@ -36,21 +33,14 @@ const MAX_TEXT_LENGTH = 1000;
 
 export function ReminderEditorScreen(): ReactNode {
   const id = useScreenParams<'ReminderEditor'>()?.id;
-  return id ? <ExistingReminderEditor id={id} /> : <ReminderForm />;
+  return id ? <ExistingReminderForm id={id} /> : <ReminderForm />;
 }
 
-function ExistingReminderEditor({ id }: { id: string }): ReactNode {
-  const query = useReminder(id);
-  useUnavailableRedirect(query.error);
-  if (query.data) {
-    return <ReminderForm reminder={query.data} />;
-  }
+function ExistingReminderForm({ id }: { id: string }): ReactNode {
   return (
-    <Screen title="Edit reminder">
-      <ScrollContent>
-        <QueryPlaceholder query={query} subject="the reminder" />
-      </ScrollContent>
-    </Screen>
+    <RecordLoader query={useReminder(id)} title="Edit reminder" subject="the reminder">
+      {(reminder) => <ReminderForm reminder={reminder} />}
+    </RecordLoader>
   );
 }
 

@@ -18,8 +18,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { formatCount } from '../../formatting/counts';
+import { formatInlineTimestamp } from '../../formatting/timestamps';
 import { ApprovalPill } from './ApprovalPill';
-import { formatDueTime, getDueSection } from './due-times';
+import { getDueSection } from './due-times';
 import { useDoneAction } from './use-done-action';
 
 interface RowProps {
@@ -55,7 +56,7 @@ export function ReminderRow({ reminder }: RowProps): ReactNode {
       >
         <RowContent
           reminder={reminder}
-          detail={`${isOverdue ? 'Was due' : 'Due'} ${formatDueTime(reminder, now.date)}`}
+          detail={`${isOverdue ? 'Was due' : 'Due'} ${formatInlineTimestamp(reminder.dueAt, now.date)}`}
           isOverdue={isOverdue}
         />
       </Touchable>
@@ -75,7 +76,7 @@ export function ApprovalRow({ reminder }: RowProps): ReactNode {
       <Avatar name={reminder.ownerName} />
       <RowContent
         reminder={reminder}
-        detail={`${reminder.ownerName} · due ${formatDueTime(reminder, today)}`}
+        detail={`${reminder.ownerName} · due ${formatInlineTimestamp(reminder.dueAt, today)}`}
       />
     </Touchable>
   );

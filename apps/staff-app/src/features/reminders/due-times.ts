@@ -5,14 +5,14 @@ import {
 } from '@chalkline/api-client';
 
 import { shiftDate } from '../../formatting/dates';
-import { formatInlineTimestamp } from '../../formatting/timestamps';
+import { createLocalTimestamp } from '../../formatting/timestamps';
 
 export type DueTime = Pick<SchoolTime, 'date' | 'time'>;
 
 const MORNING_TIME = '08:00';
 
 export function isPastTime(dueTime: DueTime, now: DueTime): boolean {
-  return `${dueTime.date}T${dueTime.time}` < `${now.date}T${now.time}`;
+  return createLocalTimestamp(dueTime) < createLocalTimestamp(now);
 }
 
 export function getDueSection(
@@ -24,11 +24,6 @@ export function getDueSection(
     return 'Overdue';
   }
   return dueTime.date === now.date ? 'Today' : 'Later';
-}
-
-/** Returns "today, 12:30" or "Tue 12 Jan, 12:30". */
-export function formatDueTime({ dueAt }: ReminderResponse, today: string): string {
-  return formatInlineTimestamp(dueAt, today);
 }
 
 export function addOneHour({ date, time }: DueTime): DueTime {

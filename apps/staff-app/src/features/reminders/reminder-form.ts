@@ -8,6 +8,7 @@ import { createAttachmentReferences, type Attachment } from '@chalkline/api-clie
 import { formatCount } from '../../formatting/counts';
 import { formatLongDate } from '../../formatting/dates';
 import { joinDetails } from '../../formatting/details';
+import { createLocalTimestamp } from '../../formatting/timestamps';
 import { addOneHour, type DueTime } from './due-times';
 
 export interface ReminderValues extends DueTime {
@@ -35,7 +36,7 @@ export function createReminderValues(
 export function createReminderRequest(values: ReminderValues): SaveReminderRequest {
   return {
     text: values.text,
-    dueAt: `${values.date}T${values.time}`,
+    dueAt: createLocalTimestamp(values),
     images: createAttachmentReferences(values.images),
     needsApproval: values.needsApproval,
     approverId: (values.needsApproval && values.approverId) || null,

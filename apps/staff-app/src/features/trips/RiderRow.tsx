@@ -1,6 +1,16 @@
 import type { TripEventKind } from '@chalkline/api-client';
 import type { RiderStatus } from '@chalkline/api-client/trips';
-import { Banner, Button, GroupItem, Pill, Row, spacing, Stack, Text } from '@chalkline/ui';
+import {
+  Banner,
+  Button,
+  GroupItem,
+  Pill,
+  Row,
+  spacing,
+  Stack,
+  targetSize,
+  Text,
+} from '@chalkline/ui';
 import { useNavigation } from '@react-navigation/native';
 import isEqual from 'fast-deep-equal';
 import { WarningIcon } from 'phosphor-react-native/src/icons/Warning';
@@ -100,7 +110,7 @@ export const RiderRow = memo(function RiderRow({
 const styles = StyleSheet.create({
   row: { paddingLeft: spacing.lg, paddingRight: spacing.md, paddingVertical: spacing.md },
   // Reserves the height of Undo, so that a mark does not move the rows below.
-  detailLine: { minHeight: 44, marginVertical: -spacing.xs },
+  detailLine: { minHeight: targetSize.small, marginVertical: -spacing.xs },
   detail: { flex: 1 },
   undoButton: { paddingHorizontal: spacing.xs },
 });

@@ -6,7 +6,6 @@ import {
   type DriverTrip,
 } from '@chalkline/api-client/trips';
 import { Banner, SectionLabel, StateCard } from '@chalkline/ui';
-import { CloudWarningIcon } from 'phosphor-react-native/src/icons/CloudWarning';
 import { NoteIcon } from 'phosphor-react-native/src/icons/Note';
 import { StudentIcon } from 'phosphor-react-native/src/icons/Student';
 import type { ReactNode } from 'react';
@@ -14,6 +13,7 @@ import type { ReactNode } from 'react';
 import { calculateRegion } from '../../adapters';
 import { MapCard } from '../../components/MapCard';
 import { RecordLoader } from '../../components/RecordLoader';
+import { RetryBanner } from '../../components/RetryBanner';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { StopMarker } from '../../components/StopMarker';
@@ -70,14 +70,7 @@ function StopDetail({ trip, sections }: { trip: DriverTrip; sections: TripSectio
           />
         )}
         {stop?.notes ? <Banner hue="transport" icon={NoteIcon} message={stop.notes} /> : null}
-        {!guardiansQuery.data && guardiansQuery.error ? (
-          <Banner
-            hue="neutral"
-            icon={CloudWarningIcon}
-            message="Couldn’t load the guardians. Tap to reload."
-            onPress={() => void guardiansQuery.refetch()}
-          />
-        ) : null}
+        <RetryBanner query={guardiansQuery} subject="the guardians" />
         {statuses.length > 0 ? (
           <SectionLabel label={formatCount(statuses.length, 'student')} />
         ) : (

@@ -75,5 +75,5 @@ function describeActiveTrip({ route, direction, date }: DriverTrip, today: strin
   const tripName = `${route.routeName}’s ${DIRECTION_LABELS[direction].toLowerCase()} trip`;
   return date === today
     ? `${tripName} is still running. End it before you start another.`
-    : `${tripName} on ${formatLongDate(date)} was never ended.`;
+    : `${tripName} on ${formatLongDate(date)} wasn’t ended.`;
 }

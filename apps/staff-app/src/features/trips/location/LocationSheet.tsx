@@ -19,7 +19,7 @@ export function LocationSheet({
   onDecline,
   onClose,
 }: LocationSheetProps): ReactNode {
-  function closeWith(callback: (() => void) | undefined): void {
+  function closeSheet(callback: (() => void) | undefined): void {
     onClose();
     callback?.();
   }
@@ -37,13 +37,13 @@ export function LocationSheet({
             label="Continue"
             hue="transport"
             size="large"
-            onPress={() => closeWith(onAccept)}
+            onPress={() => closeSheet(onAccept)}
           />
           <Button
             label={declineLabel}
             variant="tonal"
             hue="neutral"
-            onPress={() => closeWith(onDecline)}
+            onPress={() => closeSheet(onDecline)}
           />
         </>
       }
