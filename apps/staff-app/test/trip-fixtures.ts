@@ -11,7 +11,7 @@ export const MORNING_TRIP = {
   endedAt: null,
   isLocationEnabled: true,
 };
-export const AFTERNOON_TRIP = { ...MORNING_TRIP, id: 'trip-pm', direction: 'pm' };
+const AFTERNOON_TRIP = { ...MORNING_TRIP, id: 'trip-pm', direction: 'pm' };
 export const ACTIVE_TRIP = { ...MORNING_TRIP, status: 'active', startedAt: '2027-01-12T07:32:00Z' };
 
 export const ROUTE = {

@@ -1,6 +1,6 @@
 const APP_LINK_PATTERN = /^(?:app|chalkline):\/\/([^?#]+)/i;
 
-export interface DeepLink {
+interface DeepLink {
   /** The `deepLink` of a `ScreenDefinition`. */
   linkName: string;
   id?: string;

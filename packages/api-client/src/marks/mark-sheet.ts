@@ -1,6 +1,6 @@
 import type { AssessmentResponse, MarkChangeRequest, MarkSheetResponse } from '../generated';
 
-export type CellIds = Pick<MarkChangeRequest, 'assessmentId' | 'studentId'>;
+type CellIds = Pick<MarkChangeRequest, 'assessmentId' | 'studentId'>;
 
 export interface MarkChange extends MarkChangeRequest {
   /** Names the student and the assessment, even after either has left the sheet. */

@@ -13,7 +13,7 @@ export interface EditableImage {
   preview: LocalImage;
 }
 
-export interface ImageEditorRequest {
+interface ImageEditorRequest {
   images: readonly EditableImage[];
   onFinish(attachments: LocalAttachment[]): void;
 }

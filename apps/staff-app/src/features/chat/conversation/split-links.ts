@@ -2,7 +2,7 @@
 const LINK_PATTERN =
   /\b((?:https?:\/\/|www\.)(?:[^\s<>()]|\([^\s<>()]*\))*(?:[^\s<>().,;:!?'"’”\]]|\([^\s<>()]*\)))/i;
 
-export interface TextSegment {
+interface TextSegment {
   text: string;
   url?: string;
 }
