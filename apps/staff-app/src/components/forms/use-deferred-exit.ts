@@ -5,7 +5,7 @@ interface DeferredExit<Result> {
   requestExit(result: Result): void;
 }
 
-/** Calls `onExit` after the render that follows `requestExit`, so a discard guard can turn off first. */
+/** Calls `onExit` one render after `requestExit`, so that a discard guard can turn off first. */
 export function useDeferredExit<Result extends object>(
   onExit: (result: Result) => void,
 ): DeferredExit<Result> {
@@ -13,7 +13,8 @@ export function useDeferredExit<Result extends object>(
   const exitScreen = useEffectEvent(onExit);
   useEffect(() => {
     if (result) {
-      exitScreen(result);
+      // A microtask runs after all effects of this render, including those of a parent's guard.
+      void Promise.resolve().then(() => exitScreen(result));
     }
   }, [result]);
   return { isExiting: result !== null, requestExit: setResult };
