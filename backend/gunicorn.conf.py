@@ -13,6 +13,9 @@ graceful_timeout = 5
 keepalive = 75
 control_socket_disable = True
 
+# Otherwise each of a socket's greenlets keeps the stack from which it was spawned.
+gevent.config.track_greenlet_tree = False
+
 
 def on_starting(arbiter: Any) -> None:  # noqa: ANN401
     if arbiter.cfg.workers > 1 and not os.environ.get("REDIS_URL"):

@@ -1,7 +1,6 @@
 """Authenticates the Socket.IO handshake and closes a socket when its token expires."""
 
-from threading import Timer
-
+import gevent
 from flask import session as socket_state
 from flask_socketio import ConnectionRefusedError, join_room  # noqa: A004
 from sqlalchemy import delete
@@ -31,7 +30,7 @@ def handle_connect(auth: object = None) -> None:
 
 def handle_disconnect(_reason: object = None) -> None:
     if expiry_timer := socket_state.pop("expiry_timer", None):
-        expiry_timer.cancel()
+        expiry_timer.kill(block=False)
     get_session().execute(
         delete(SocketConnection).where(SocketConnection.socket_id == get_socket_id())
     )
@@ -59,9 +58,10 @@ def _accept_connection(handshake: SocketHandshake) -> None:
         join_room(get_role_room(user.school_id, role))
 
     lifetime_seconds = (claims.expires_at - get_current_time()).total_seconds()
-    expiry_timer = Timer(lifetime_seconds, get_socket_server().server.disconnect, [socket_id])
-    expiry_timer.daemon = True
-    expiry_timer.start()
+    # The disconnect runs in a second greenlet, because `handle_disconnect` kills the timer's.
+    expiry_timer = gevent.spawn_later(
+        lifetime_seconds, gevent.spawn, get_socket_server().server.disconnect, socket_id
+    )
     socket_state.update(user=user, expiry_timer=expiry_timer)
 
 
