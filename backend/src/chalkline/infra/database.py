@@ -7,7 +7,17 @@ from typing import Annotated, Any
 from uuid import UUID, uuid4
 
 from flask import Flask, current_app, g
-from sqlalchemy import DateTime, Engine, Enum, Executable, MetaData, Text, create_engine, make_url
+from sqlalchemy import (
+    DateTime,
+    Engine,
+    Enum,
+    Executable,
+    MetaData,
+    Result,
+    Text,
+    create_engine,
+    make_url,
+)
 from sqlalchemy.orm import DeclarativeBase, Session, mapped_column, registry
 
 PrimaryKey = Annotated[UUID, mapped_column(primary_key=True, default=uuid4)]
@@ -82,7 +92,19 @@ def fetch_rows(
     parameters: Mapping[str, object] | Sequence[Mapping[str, object]] | None = None,
 ) -> list[dict[str, Any]]:
     """Return the rows of `statement` as dicts, which pydantic validates far faster than `Row`."""
-    result = get_session().execute(statement, parameters)
+    return _convert_rows(get_session().execute(statement, parameters))
+
+
+def fetch_unscoped_rows(
+    statement: Executable, parameters: Mapping[str, object]
+) -> list[dict[str, Any]]:
+    """`fetch_rows` without the ORM's cost or its tenant scope. Authorize `parameters` first."""
+    session = get_session()
+    session.flush()
+    return _convert_rows(session.connection().execute(statement, parameters))
+
+
+def _convert_rows(result: Result[*tuple[Any, ...]]) -> list[dict[str, Any]]:
     column_names = list(result.keys())
     return [dict(zip(column_names, row, strict=True)) for row in result.all()]
 

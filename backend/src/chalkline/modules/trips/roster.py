@@ -6,7 +6,7 @@ from uuid import UUID
 
 from sqlalchemy import bindparam, exists, or_, select, union_all
 
-from chalkline.infra.database import fetch_rows
+from chalkline.infra.database import fetch_rows, fetch_unscoped_rows
 from chalkline.modules.bus_routes.models import Route, Stop
 from chalkline.modules.classes.models import SchoolClass
 from chalkline.modules.students.models import Student
@@ -72,9 +72,9 @@ def get_trip_roster(trip: Trip) -> TripRosterResponse:
             "trip": trip,
             "route_id": trip.route_id,
             "route_name": trip.route.name,
-            "stops": fetch_rows(SELECT_TRIP_STOPS, parameters),
-            "riders": fetch_rows(SELECT_TRIP_RIDERS, parameters),
-            "events": fetch_rows(SELECT_TRIP_EVENTS, parameters),
+            "stops": fetch_unscoped_rows(SELECT_TRIP_STOPS, parameters),
+            "riders": fetch_unscoped_rows(SELECT_TRIP_RIDERS, parameters),
+            "events": fetch_unscoped_rows(SELECT_TRIP_EVENTS, parameters),
         }
     )
 
