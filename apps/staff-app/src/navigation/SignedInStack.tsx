@@ -1,6 +1,8 @@
 import { useAccount } from '@chalkline/api-client';
+import { ScreenVisibilityContext } from '@chalkline/ui';
+import { useIsFocused } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo, type ReactNode } from 'react';
+import { useMemo, type PropsWithChildren, type ReactNode } from 'react';
 
 import { PermittedScreensContext } from './permitted-screens';
 import { RoleTabs } from './RoleTabs';
@@ -22,7 +24,10 @@ export function SignedInStack(): ReactNode {
 
   return (
     <PermittedScreensContext value={screens}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ children }) => <VisibilityProvider>{children}</VisibilityProvider>}
+      >
         <Stack.Screen name="Tabs" component={RoleTabs} />
         {screens.map(({ name, component }) => (
           <Stack.Screen key={name} name={name} component={component} />
@@ -31,4 +36,8 @@ export function SignedInStack(): ReactNode {
       <SessionEffects />
     </PermittedScreensContext>
   );
+}
+
+function VisibilityProvider({ children }: PropsWithChildren): ReactNode {
+  return <ScreenVisibilityContext value={useIsFocused()}>{children}</ScreenVisibilityContext>;
 }

@@ -1,4 +1,11 @@
-import { use, useEffect, useEffectEvent, type PropsWithChildren, type ReactNode } from 'react';
+import {
+  createContext,
+  use,
+  useEffect,
+  useEffectEvent,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
 import { BackHandler, Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Portal } from 'react-native-paper';
@@ -14,6 +21,9 @@ import { Row } from './Row';
 import { SheetHostContext } from './SheetHost';
 import { Stack } from './Stack';
 import { Text } from './Text';
+
+/** False within a screen that another one covers. Its overlays then hide, and keep their state. */
+export const ScreenVisibilityContext = createContext(true);
 
 export interface SheetHeading {
   title: string;
@@ -43,7 +53,8 @@ export function Sheet({
 }: SheetProps): ReactNode {
   const { palette } = useTheme();
   const insets = useSafeAreaInsets();
-  useModalBehavior(onDismiss);
+  const isVisible = use(ScreenVisibilityContext);
+  useModalBehavior(isVisible, onDismiss);
 
   return (
     <Portal>
@@ -54,7 +65,11 @@ export function Sheet({
         aria-modal
         aria-label={heading.title}
         onAccessibilityEscape={onDismiss}
-        style={[StyleSheet.absoluteFill, { backgroundColor: palette.backdrop }]}
+        style={[
+          StyleSheet.absoluteFill,
+          { backgroundColor: palette.backdrop },
+          !isVisible && styles.hidden,
+        ]}
       >
         <Pressable
           role="button"
@@ -98,23 +113,30 @@ function Heading({ title, message, icon, hue = 'primary' }: SheetHeading): React
   );
 }
 
-function useModalBehavior(onDismiss: () => void): void {
+function useModalBehavior(isVisible: boolean, onDismiss: () => void): void {
   const registerSheet = use(SheetHostContext);
   const dismissSheet = useEffectEvent(onDismiss);
 
-  useEffect(() => registerSheet?.(), [registerSheet]);
   useEffect(() => {
+    if (!isVisible) {
+      return;
+    }
+    const unregisterSheet = registerSheet?.();
     Keyboard.dismiss();
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       dismissSheet();
       return true;
     });
-    return () => subscription.remove();
-  }, []);
+    return () => {
+      subscription.remove();
+      unregisterSheet?.();
+    };
+  }, [isVisible, registerSheet]);
 }
 
 const styles = StyleSheet.create({
   flexible: { flex: 1 },
+  hidden: { display: 'none' },
   sheet: {
     flexShrink: 1,
     gap: spacing.lg,

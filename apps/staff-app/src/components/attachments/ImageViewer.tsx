@@ -1,11 +1,18 @@
 import type { Attachment } from '@chalkline/api-client/attachments';
-import { brandColors, IconButton, Row, spacing, Text } from '@chalkline/ui';
+import {
+  brandColors,
+  IconButton,
+  Row,
+  ScreenVisibilityContext,
+  spacing,
+  Text,
+} from '@chalkline/ui';
 import { StatusBar } from 'expo-status-bar';
 import { CaretLeftIcon } from 'phosphor-react-native/src/icons/CaretLeft';
 import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import { ExportIcon } from 'phosphor-react-native/src/icons/Export';
 import { XIcon } from 'phosphor-react-native/src/icons/X';
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { Modal, ScrollView, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -24,7 +31,7 @@ interface ImageViewerProps {
 /** Shows one of `images` on the full screen, with zoom, its description and Share. */
 export function ImageViewer(props: ImageViewerProps): ReactNode {
   const image = props.images.find(({ id }) => id === props.imageId);
-  return image && <ViewerModal {...props} image={image} />;
+  return use(ScreenVisibilityContext) && image && <ViewerModal {...props} image={image} />;
 }
 
 function ViewerModal({

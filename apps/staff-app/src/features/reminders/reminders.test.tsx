@@ -131,6 +131,18 @@ test('approving takes two taps from Home and names the version that was read', a
   });
 });
 
+test('a screen that opens over a sheet hides it and keeps its input', async () => {
+  await openApprovalFromHome();
+  await pressButton('Reject');
+  await fillField('Reason', 'No budget');
+
+  openScreen('Account');
+  await waitFor(() => expect(screen.queryByLabelText('Reason')).toBeNull());
+  await pressButton('Back');
+
+  expect(await screen.findByLabelText('Reason')).toHaveDisplayValue('No budget');
+});
+
 test('a refused rejection shows the error and keeps the reason', async () => {
   mockServer.reject('POST /approvals/reminder-1/reject', 422, 'This reminder has changed.');
   await openApprovalFromHome();
