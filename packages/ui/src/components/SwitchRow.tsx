@@ -19,6 +19,7 @@ export function SwitchRow({ value, onChange, isDisabled, ...rowProps }: SwitchRo
       {...rowProps}
       trailing={
         <Switch
+          accessible
           aria-label={rowProps.title}
           value={value}
           onValueChange={onChange}

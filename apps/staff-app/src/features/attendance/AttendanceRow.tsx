@@ -43,7 +43,7 @@ export const AttendanceRow = memo(function AttendanceRow(props: AttendanceRowPro
     className,
     onChange && STATUS_STYLES[status].label,
     status === 'late' && arrivedAt && `arrived ${parseSchoolTimestamp(arrivedAt).time}`,
-    hasBoarded !== undefined && (hasBoarded ? 'came by bus' : 'missed the bus'),
+    hasBoarded !== undefined && (hasBoarded ? 'Came by bus' : 'Missed the bus'),
   );
 
   function selectStatus(selectedStatus: AttendanceStatus): void {

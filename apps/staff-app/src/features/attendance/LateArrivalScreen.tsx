@@ -53,7 +53,7 @@ export function LateArrivalScreen(): ReactNode {
   }
 
   return (
-    <Screen title="Record late arrival" subtitle="Choose the student who has just come in">
+    <Screen title="Record late arrival" subtitle="Who has just come in?">
       <SearchableList
         query={{ data: students, error, refetch }}
         subject="the students"

@@ -51,13 +51,13 @@ test('every student is Present until a tap changes the counts', async () => {
 
 test('a tap re-renders only its own row', async () => {
   await openSheet({ sheet: { busHints: [{ studentId: 'Adam Reed', hasBoarded: true }] } });
-  await screen.findByText('Present · came by bus');
+  await screen.findByText('Present · Came by bus');
   const joinSpy = jest.spyOn(details, 'joinDetails');
 
   await markStudent('Zoe Hart absent');
 
   expect(joinSpy).toHaveReturnedWith('Absent');
-  expect(joinSpy).not.toHaveReturnedWith('Present · came by bus');
+  expect(joinSpy).not.toHaveReturnedWith('Present · Came by bus');
 });
 
 test('Late is refused before the first slot starts', async () => {

@@ -60,7 +60,7 @@ const IMPORT_TYPES: readonly ImportType[] = [
 
 export function ImportScreen(): ReactNode {
   return (
-    <Screen title="Import" subtitle="You’ll see a preview before anything is saved">
+    <Screen title="Import" subtitle="You’ll see a preview first">
       <ScrollContent>
         {IMPORT_TYPES.map((importType) => (
           <ImportCard key={importType.kind} {...importType} />

@@ -49,7 +49,7 @@ export function SlotCard({ slot, status, isClassView }: SlotCardProps): ReactNod
       </Stack>
       <Row isFlexible style={[styles.card, colors]}>
         {!isHoliday && <SubjectBlob subject={slot.subject} />}
-        <Row gap="xs" isFlexible wraps style={styles.summary}>
+        <Row gap="sm" isFlexible wraps style={styles.summary}>
           <Stack gap="none" style={styles.text}>
             <Text variant="rowTitle" hue={textHue}>
               {slot.subject}

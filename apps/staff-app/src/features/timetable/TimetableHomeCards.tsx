@@ -1,4 +1,4 @@
-import { useAccount, useHasRole, useSchoolTime } from '@chalkline/api-client';
+import { useAccount, useSchoolTime } from '@chalkline/api-client';
 import { useHolidays, useSlots } from '@chalkline/api-client/timetable';
 import {
   brandColors,
