@@ -12,6 +12,7 @@ from tests.trips.support import (
     post_action,
     post_event,
     post_position,
+    put_location_status,
 )
 
 
@@ -45,6 +46,25 @@ def test_timeout_counts_from_the_newest_position(
     run_job(app, send_position_timeout_notices)
 
     assert len(list_notice_summaries()) == expected_count
+
+
+def test_timeout_restarts_when_the_trip_is_resumed(app, driver_client, active_trip):
+    update_record(active_trip, started_at=get_past_time(minutes=30))
+    post_action(driver_client, active_trip, "end")
+    post_action(driver_client, active_trip, "resume")
+
+    run_job(app, send_position_timeout_notices)
+
+    assert list_notice_summaries() == []
+
+
+def test_timeout_restarts_when_location_is_enabled(app, driver_client, active_trip):
+    update_record(active_trip, started_at=get_past_time(minutes=30), is_location_enabled=False)
+    put_location_status(driver_client, active_trip, is_enabled=True)
+
+    run_job(app, send_position_timeout_notices)
+
+    assert list_notice_summaries() == []
 
 
 @pytest.mark.parametrize("values", [{"is_location_enabled": False}, {"status": "ended"}])

@@ -1,3 +1,4 @@
+from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import ForeignKey, Index, UniqueConstraint, text
@@ -25,6 +26,9 @@ class Route(TenantModel):
     id: Mapped[PrimaryKey]
     name: Mapped[SortedText]
     driver_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"), index=True)
+    # Who drove until `driver_changed_at`, and may still have a Start queued on their phone.
+    previous_driver_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
+    driver_changed_at: Mapped[datetime | None]
     is_archived: Mapped[bool] = mapped_column(default=False)
 
 

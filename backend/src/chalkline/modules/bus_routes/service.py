@@ -5,6 +5,7 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, select, update
 
+from chalkline.common.clock import get_current_time
 from chalkline.common.constraints import delete_unless_referenced
 from chalkline.common.errors import ValidationError
 from chalkline.common.schemas import DeletionResponse
@@ -29,6 +30,9 @@ def save_route(route: Route, request: RouteRequest, *, actor_id: UUID) -> None:
     """Save `route`, and notify its driver if `request` assigns a new one."""
     previous_driver_id = route.driver_id
     route.driver_id = get_assignable_driver(request.driver_id).id if request.driver_id else None
+    if previous_driver_id and previous_driver_id != route.driver_id:
+        route.previous_driver_id = previous_driver_id
+        route.driver_changed_at = get_current_time()
     route.name = request.name
     get_session().add(route)
     get_session().flush()

@@ -1,13 +1,15 @@
+from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import bindparam, or_, select
 from sqlalchemy.orm import contains_eager
 
+from chalkline.common.clock import convert_to_school_time
 from chalkline.common.current_user import CurrentUser, Role
 from chalkline.common.errors import ForbiddenError, NotFoundError
 from chalkline.infra.database import get_session
 from chalkline.modules.bus_routes.models import Route
-from chalkline.modules.trips.models import Trip
+from chalkline.modules.trips.models import Trip, TripStatus
 
 SELECT_TRIP = (
     select(Trip)
@@ -37,9 +39,30 @@ def get_readable_trip(user: CurrentUser, trip_id: UUID) -> Trip:
     return _authorize_trip(user, get_session().scalar(SELECT_TRIP, {"trip_id": trip_id}))
 
 
-def get_writable_trip(user: CurrentUser, trip_id: UUID) -> Trip:
+def lock_writable_trip(user: CurrentUser, trip_id: UUID) -> Trip:
     """Return the trip with its row locked, which serializes all writes to it."""
     return _authorize_trip(user, get_session().scalar(LOCK_TRIP, {"trip_id": trip_id}))
+
+
+def lock_startable_trip(driver: CurrentUser, trip_id: UUID, *, started_at: datetime) -> Trip:
+    """Like `lock_writable_trip`, for the trip's driver or the route's driver at `started_at`."""
+    trip = get_session().scalar(LOCK_TRIP, {"trip_id": trip_id})
+    if trip and _is_start_before_driver_change(driver, trip, started_at):
+        return trip
+    trip = _authorize_trip(driver, trip)
+    assert_trip_driver(driver, trip, action="start it")
+    return trip
+
+
+def _is_start_before_driver_change(driver: CurrentUser, trip: Trip, started_at: datetime) -> bool:
+    changed_at = trip.route.driver_changed_at
+    return (
+        trip.status is TripStatus.PLANNED
+        and trip.route.previous_driver_id == driver.id
+        and changed_at is not None
+        and started_at < changed_at
+        and convert_to_school_time(started_at, driver.time_zone).date() == trip.date
+    )
 
 
 def _authorize_trip(user: CurrentUser, trip: Trip | None) -> Trip:

@@ -1,4 +1,4 @@
-"""Records and voids riders' events. Callers hold the trip's row lock (`get_writable_trip`)."""
+"""Records and voids riders' events. Callers hold the trip's row lock (`lock_writable_trip`)."""
 
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass

@@ -22,7 +22,7 @@ def send_position_timeout_notices() -> None:
     for trip in _claim_active_trips(
         ~Trip.is_timeout_notice_sent,
         Trip.is_location_enabled.is_(True),
-        func.coalesce(BusPosition.at, Trip.started_at) <= cutoff,
+        func.greatest(BusPosition.at, Trip.started_at, Trip.tracking_resumed_at) <= cutoff,
     ):
         trip.is_timeout_notice_sent = True
         notify_admins(

@@ -47,6 +47,8 @@ class Trip(TenantModel):
     ended_at: Mapped[dt.datetime | None]
     ended_by: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
     is_location_enabled: Mapped[bool] = mapped_column(default=True, server_default="true")
+    # When the trip was last reactivated or had location enabled again.
+    tracking_resumed_at: Mapped[dt.datetime | None]
     is_timeout_notice_sent: Mapped[bool] = mapped_column(default=False, server_default="false")
     is_overrun_notice_sent: Mapped[bool] = mapped_column(default=False, server_default="false")
 

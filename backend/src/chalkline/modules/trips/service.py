@@ -1,10 +1,10 @@
-"""Changes a trip's status. Callers hold the trip's row lock (`get_writable_trip`)."""
+"""Changes a trip's status. Callers hold the trip's row lock (`lock_writable_trip`)."""
 
 from datetime import datetime
 
 from sqlalchemy import insert
 
-from chalkline.common.clock import convert_to_school_time, get_school_date
+from chalkline.common.clock import convert_to_school_time, get_current_time, get_school_date
 from chalkline.common.current_user import CurrentUser
 from chalkline.common.errors import ValidationError
 from chalkline.infra.database import get_session
@@ -34,7 +34,6 @@ class BoardedStudentsError(ValidationError):
 
 def start_trip(trip: Trip, driver: CurrentUser, request: StartTripRequest) -> None:
     """Start `trip` and fix its riders. Does nothing if `trip` was already started."""
-    assert_trip_driver(driver, trip, action="start it")
     if trip.status is not TripStatus.PLANNED:
         return
     if trip.date > get_school_date(driver.time_zone):
@@ -77,6 +76,8 @@ def resume_trip(trip: Trip, driver: CurrentUser, *, resumed_at: datetime) -> Non
 def set_location_status(trip: Trip, driver: CurrentUser, *, is_enabled: bool) -> None:
     """Accept any trip status: the change may have been queued before an admin ended `trip`."""
     assert_trip_driver(driver, trip, action="share its location")
+    if is_enabled and not trip.is_location_enabled:
+        trip.tracking_resumed_at = get_current_time()
     trip.is_location_enabled = is_enabled
 
 
@@ -84,6 +85,7 @@ def reactivate_trip(trip: Trip) -> None:
     trip.status = TripStatus.ACTIVE
     trip.ended_at = None
     trip.ended_by = None
+    trip.tracking_resumed_at = get_current_time()
 
 
 def _add_unlisted_riders(trip: Trip) -> None:

@@ -1,0 +1,47 @@
+"""An admin gives a route another driver while its driver's phone is offline."""
+
+from datetime import UTC, datetime, timedelta
+
+import pytest
+import time_machine
+
+from chalkline.common.current_user import Role
+from tests.support.factories import create_user
+from tests.trips.support import create_trip, get_past_time, get_roster, post_action, post_event
+
+
+@pytest.fixture(autouse=True)
+def freeze_clock():
+    with time_machine.travel(datetime(2027, 1, 12, 8, tzinfo=UTC), tick=False):
+        yield
+
+
+@pytest.fixture(autouse=True)
+def replace_driver(freeze_clock, admin_client, school, route):
+    cover_driver = create_user(school, Role.DRIVER)
+    body = {"name": route.name, "driverId": str(cover_driver.id)}
+    admin_client.put(f"/api/v1/routes/{route.id}", json=body)
+
+
+def post_queued_start(client, trip):
+    return post_action(client, trip, "start", startedAt=get_past_time(minutes=20).isoformat())
+
+
+def test_marks_of_a_trip_started_before_the_change_are_accepted(driver_client, planned_trip, rider):
+    post_queued_start(driver_client, planned_trip)
+
+    assert post_event(driver_client, planned_trip, rider, "boarded").status_code == 200
+
+
+def test_start_after_the_change_returns_404(driver_client, planned_trip):
+    assert post_action(driver_client, planned_trip, "start").status_code == 404
+
+
+def test_queued_start_of_another_dates_trip_returns_404(driver_client, route, planned_trip):
+    trip = create_trip(route, date=planned_trip.date - timedelta(days=1))
+
+    assert post_queued_start(driver_client, trip).status_code == 404
+
+
+def test_previous_driver_cannot_read_a_planned_trip(driver_client, planned_trip):
+    assert get_roster(driver_client, planned_trip).status_code == 404
