@@ -45,20 +45,17 @@ function SettingsContent({ preferences }: { preferences: NotifPrefs }): ReactNod
   const updateSettings = useSubmitWrite(updateNotificationSettingsWrite);
   const showToast = useToast();
   const isOffline = useIsOffline();
-  // `preferences` includes a change only once it is stored, which a second tap can precede.
-  const requestedPreferencesRef = useRef<NotifPrefs | null>(null);
+  // `preferences` includes a change only after a later render, which a second tap can precede.
+  const requestedChangesRef = useRef<Partial<NotifPrefs>>({});
 
   function saveChanges(changes: Partial<NotifPrefs>): void {
-    const notifPrefs = { ...(requestedPreferencesRef.current ?? preferences), ...changes };
-    requestedPreferencesRef.current = notifPrefs;
+    requestedChangesRef.current = { ...requestedChangesRef.current, ...changes };
+    const notifPrefs = { ...preferences, ...requestedChangesRef.current };
     const summary = { title: 'Notification Settings', detail: formatPreferences(notifPrefs) };
-    updateSettings({ body: { notifPrefs } }, summary)
-      .catch((error: unknown) => showToast(getErrorBody(error).message))
-      .finally(() => {
-        if (requestedPreferencesRef.current === notifPrefs) {
-          requestedPreferencesRef.current = null;
-        }
-      });
+    updateSettings({ body: { notifPrefs } }, summary).catch((error: unknown) => {
+      requestedChangesRef.current = {};
+      showToast(getErrorBody(error).message);
+    });
   }
 
   return (
