@@ -1,38 +1,31 @@
 import { MAX_DESCRIPTION_LENGTH, type Attachment } from '@chalkline/api-client/attachments';
 import { Button, Sheet, TextField } from '@chalkline/ui';
-import { useState, type ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 
-interface DescriptionFormProps {
+interface DescriptionSheetProps {
   attachment: Attachment;
+  /** Also called when the sheet is dismissed, so that typed text is never lost. */
   onSave(attachment: Attachment): void;
 }
 
-export function DescriptionSheet({
-  onDismiss,
-  ...formProps
-}: DescriptionFormProps & { onDismiss(): void }): ReactNode {
-  return (
-    <Sheet title="Add a description" message={formProps.attachment.name} onDismiss={onDismiss}>
-      <DescriptionForm {...formProps} />
-    </Sheet>
-  );
-}
+export function DescriptionSheet({ attachment, onSave }: DescriptionSheetProps): ReactNode {
+  const initialText = attachment.description ?? '';
+  const textRef = useRef(initialText);
+  const saveDescription = (): void =>
+    onSave({ ...attachment, description: textRef.current.trim() || null });
 
-function DescriptionForm({ attachment, onSave }: DescriptionFormProps): ReactNode {
-  const [text, setText] = useState(attachment.description ?? '');
   return (
-    <>
+    <Sheet title="Add a description" message={attachment.name} onDismiss={saveDescription}>
       <TextField
         label="Description"
         multiline
         maxLength={MAX_DESCRIPTION_LENGTH}
-        value={text}
-        onChangeText={setText}
+        defaultValue={initialText}
+        onChangeText={(text) => {
+          textRef.current = text;
+        }}
       />
-      <Button
-        label="Done"
-        onPress={() => onSave({ ...attachment, description: text.trim() || null })}
-      />
-    </>
+      <Button label="Done" onPress={saveDescription} />
+    </Sheet>
   );
 }

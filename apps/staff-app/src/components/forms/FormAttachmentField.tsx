@@ -84,11 +84,7 @@ export function FormAttachmentField<Values extends FieldValues>({
         />
       )}
       {describedAttachment && (
-        <DescriptionSheet
-          attachment={describedAttachment}
-          onSave={saveDescription}
-          onDismiss={() => setDescribedAttachment(null)}
-        />
+        <DescriptionSheet attachment={describedAttachment} onSave={saveDescription} />
       )}
     </Field>
   );

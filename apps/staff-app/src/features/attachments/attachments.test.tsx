@@ -25,6 +25,18 @@ async function addPhoto() {
 describe('the attachment field', () => {
   beforeEach(() => mockServer.respond(SAVE, REMINDER));
 
+  test('dismissing the description sheet keeps its text', async () => {
+    mockServer.respond(UPLOAD, {});
+    await openEditor({});
+    await addPhoto();
+    fireEvent.press(screen.getByText('Add a description'));
+    await fillField('Description', 'The broken latch');
+
+    await pressButton('Close');
+
+    expect(await screen.findByText('The broken latch')).toBeVisible();
+  });
+
   test('a photo is uploaded once and saved with its description', async () => {
     mockServer.respond(UPLOAD, {});
     await openEditor({});

@@ -16,6 +16,8 @@ import { ArrowLeftIcon } from 'phosphor-react-native/src/icons/ArrowLeft';
 import { ArrowRightIcon } from 'phosphor-react-native/src/icons/ArrowRight';
 import { useState, type ReactNode } from 'react';
 
+import { useDeferredExit } from '../../../components/forms/use-deferred-exit';
+import { useDiscardGuard } from '../../../components/forms/use-discard-guard';
 import { Screen } from '../../../components/Screen';
 import { ScrollContent } from '../../../components/ScrollContent';
 import { useWriteAction } from '../../../components/use-write-action';
@@ -49,6 +51,11 @@ export function GradingStep({
   const typedScore = parseScore(scoreText);
   const errorMessage = findScoreError(typedScore, question.points);
   const isBlocked = buttonProps.isDisabled || buttonProps.isLoading;
+  const { isExiting, requestExit } = useDeferredExit<{ score: number }>(({ score }) =>
+    onSave(score),
+  );
+
+  useDiscardGuard(scoreText !== '' && !isExiting);
 
   function saveScore(score: number): void {
     const path = { exam_id: exam.id, attempt_id: attemptId, question_id: question.id };
@@ -62,7 +69,7 @@ export function GradingStep({
     };
     runAction({
       submitWrite: () => gradeAnswer({ path, body: { score } }, summary),
-      onFinish: () => onSave(score),
+      onFinish: () => requestExit({ score }),
     });
   }
 
