@@ -6,9 +6,9 @@ import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import { ShieldCheckIcon } from 'phosphor-react-native/src/icons/ShieldCheck';
 import { useState, type ReactNode } from 'react';
 
-import { GroupedList } from '../../components/GroupedList';
 import { PERIOD_OPTIONS, type Period } from '../../components/periods';
 import { Screen } from '../../components/Screen';
+import { SearchableList } from '../../components/SearchableList';
 import { formatRelativeDate } from '../../formatting/dates';
 import { DutyRow } from './DutyRow';
 
@@ -26,9 +26,11 @@ export function DutiesScreen(): ReactNode {
         isAdmin && <IconButton icon={PlusIcon} accessibilityLabel="Add duty" onPress={openEditor} />
       }
     >
-      <GroupedList
+      <SearchableList
         query={useDuties({ period })}
         subject="the duties"
+        searchLabel="Search duties"
+        getSearchText={({ place, officerName }) => `${place} ${officerName}`}
         header={<SegmentedControl options={PERIOD_OPTIONS} value={period} onChange={setPeriod} />}
         getSectionLabel={({ date }) => formatRelativeDate(date, today)}
         renderRow={(duty) => (

@@ -11,8 +11,8 @@ import { ChecksIcon } from 'phosphor-react-native/src/icons/Checks';
 import { GearSixIcon } from 'phosphor-react-native/src/icons/GearSix';
 import type { ReactNode } from 'react';
 
-import { GroupedList } from '../../components/GroupedList';
 import { Screen } from '../../components/Screen';
+import { SearchableList } from '../../components/SearchableList';
 import { useWriteAction } from '../../components/use-write-action';
 import { formatRelativeDate } from '../../formatting/dates';
 import { NoticeRow } from './NoticeRow';
@@ -40,9 +40,11 @@ export function NoticesScreen(): ReactNode {
         unreadCount > 0 && newestNotice && <MarkAllReadButton until={newestNotice.createdAt} />
       }
     >
-      <GroupedList
+      <SearchableList
         query={query}
         subject="your notifications"
+        searchLabel="Search notifications"
+        getSearchText={({ title, body }) => `${title} ${body}`}
         getSectionLabel={({ createdAt }) =>
           formatRelativeDate(convertTimestamp(createdAt).date, today)
         }

@@ -8,7 +8,7 @@ import type { ReactNode } from 'react';
 
 import { FileIcon } from '../../../components/attachments/FileIcon';
 import { useTeachingClasses } from '../../../components/coursework/coursework';
-import { GroupedList } from '../../../components/GroupedList';
+import { SearchableList } from '../../../components/SearchableList';
 import { Screen } from '../../../components/Screen';
 import { formatInlineDate } from '../../../formatting/dates';
 import { joinDetails } from '../../../formatting/details';
@@ -31,9 +31,11 @@ export function ExamSchedulesScreen(): ReactNode {
       title={joinDetails('Exam schedules', classId && firstClass?.name)}
       footer={uploadButton && query.data?.length !== 0 && <Button {...uploadButton} />}
     >
-      <GroupedList
+      <SearchableList
         query={query}
         subject="the exam schedules"
+        searchLabel="Search schedules"
+        getSearchText={({ fileName, className }) => `${fileName} ${className}`}
         renderRow={({ id, fileName, className, uploadedAt, attachment }) => (
           <ListRow
             title={fileName}

@@ -5,7 +5,7 @@ import { CertificateIcon } from 'phosphor-react-native/src/icons/Certificate';
 import { CheckFatIcon } from 'phosphor-react-native/src/icons/CheckFat';
 import type { ReactNode } from 'react';
 
-import { GroupedList } from '../../../components/GroupedList';
+import { SearchableList } from '../../../components/SearchableList';
 import { joinDetails } from '../../../formatting/details';
 import { formatIssueDate } from './certificate-text';
 import { Medal } from './Medal';
@@ -13,9 +13,11 @@ import { Medal } from './Medal';
 export function CertificateList(): ReactNode {
   const navigation = useNavigation();
   return (
-    <GroupedList
+    <SearchableList
       query={useCertificates()}
       subject="your certificates"
+      searchLabel="Search certificates"
+      getSearchText={({ title }) => title}
       renderRow={({ id, title, courseId, issuedAt }) => (
         <ListRow
           title={title}
