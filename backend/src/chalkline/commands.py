@@ -7,7 +7,6 @@ from pydantic import ValidationError
 from chalkline.common.current_user import Plan, Role
 from chalkline.common.error_handlers import describe_invalid_fields
 from chalkline.infra.database import commit_transaction
-from chalkline.infra.migrations import upgrade_database
 from chalkline.infra.tenancy import set_tenant
 from chalkline.modules.auth import service as auth_service
 from chalkline.modules.learning.awards import issue_earned_awards
@@ -25,6 +24,9 @@ blueprint = Blueprint("commands", __name__, cli_group=None)
 @blueprint.cli.command("migrate")
 def migrate_database() -> None:
     """Apply all pending database migrations."""
+    # A module-level import would load Alembic, 7 MB of RSS, into every serving process.
+    from chalkline.infra.migrations import upgrade_database
+
     upgrade_database()
     click.echo("The database is up to date.")
 

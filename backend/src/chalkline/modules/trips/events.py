@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import bindparam, or_, select
+from sqlalchemy import bindparam, insert, or_, select
 
 from chalkline.common.current_user import CurrentUser
 from chalkline.common.errors import NotFoundError, ValidationError
@@ -25,6 +25,7 @@ INVALID_TRANSITION_MESSAGES = {
     RiderState.DROPPED: "This student has already been dropped off.",
 }
 
+INSERT_EVENT = insert(TripEvent)
 SELECT_RIDER = select(Rider.student_id).where(
     Rider.trip_id == bindparam("trip_id"), Rider.student_id == bindparam("student_id")
 )
@@ -65,11 +66,7 @@ def record_trip_event(
     if not events:
         _ensure_rider(trip, request.student_id, request.kind)
 
-    event = TripEvent(trip_id=trip.id, recorded_by=user.id, **request.model_dump(by_alias=False))
-    # A receiver without a fix reports (0, 0). Unlike a position, the event must not be refused.
-    if (event.lat, event.lng) == (0, 0):
-        event.lat, event.lng = None, None
-    get_session().add(event)
+    event = _insert_event(trip, user, request)
     new_state = RiderState(event.kind)
     _reactivate_if_boarded(trip, user, new_state)
     return _create_change_result(event, state, new_state)
@@ -94,6 +91,17 @@ def undo_trip_event(
     new_state = _get_state(events)
     _reactivate_if_boarded(trip, user, new_state)
     return _create_change_result(event, state, new_state)
+
+
+def _insert_event(trip: Trip, user: CurrentUser, request: RecordTripEventRequest) -> TripEvent:
+    """Insert the event without the cost of an ORM flush. The result is not in the session."""
+    values = {"school_id": trip.school_id, "trip_id": trip.id, "recorded_by": user.id}
+    values |= request.model_dump(by_alias=False)
+    # A receiver without a fix reports (0, 0). Unlike a position, the event must not be refused.
+    if (request.lat, request.lng) == (0, 0):
+        del values["lat"], values["lng"]
+    get_session().connection().execute(INSERT_EVENT, values)
+    return TripEvent(**values)
 
 
 def _create_change_result(
@@ -135,7 +143,7 @@ def _get_state(events: Iterable[TripEvent]) -> RiderState:
 def _ensure_rider(trip: Trip, student_id: UUID, kind: TripEventKind) -> None:
     """Add the student to `trip` if on its route or, for BOARDED, anywhere in the school."""
     session = get_session()
-    if session.scalar(SELECT_RIDER, {"trip_id": trip.id, "student_id": student_id}):
+    if session.connection().scalar(SELECT_RIDER, {"trip_id": trip.id, "student_id": student_id}):
         return
     student = session.get(Student, student_id)
     if student is None:
