@@ -1,5 +1,6 @@
 """Gunicorn configuration. Do not add `preload_app`: psycopg would block the gevent loop."""
 
+import gc
 import os
 from typing import Any
 
@@ -22,6 +23,12 @@ def on_starting(arbiter: Any) -> None:  # noqa: ANN401
         raise SystemExit(
             f"workers={arbiter.cfg.workers} requires REDIS_URL, which relays socket events."
         )
+
+
+def post_worker_init(_worker: object) -> None:
+    # Otherwise each full collection stalls every request while it traverses the loaded modules.
+    gc.collect()
+    gc.freeze()
 
 
 def pre_request(_worker: object, request: Any) -> None:  # noqa: ANN401
