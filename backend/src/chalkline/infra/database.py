@@ -1,6 +1,6 @@
 """The engine, the declarative base and the session of the current app context."""
 
-from collections.abc import Callable, Mapping, Sequence
+from collections.abc import Callable, Iterable, Mapping, Sequence
 from datetime import datetime
 from enum import StrEnum
 from typing import Annotated, Any
@@ -8,14 +8,19 @@ from uuid import UUID, uuid4
 
 from flask import Flask, current_app, g
 from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
     DateTime,
     Engine,
     Enum,
     Executable,
     MetaData,
     Result,
+    SQLColumnExpression,
     Text,
+    any_,
     create_engine,
+    literal,
     make_url,
 )
 from sqlalchemy.orm import DeclarativeBase, Session, mapped_column, registry
@@ -85,6 +90,16 @@ def get_session() -> Session:
     if session is None:
         session = g.session = Session(get_engine(), expire_on_commit=False)
     return session
+
+
+def build_any_condition(
+    column: SQLColumnExpression[Any], values: Iterable[object]
+) -> ColumnElement[bool]:
+    """Return `column.in_(values)` with one array parameter, for lists that grow with the school.
+
+    psycopg parses a statement of more than 50 parameters again at every execution.
+    """
+    return column == any_(literal(list(values), ARRAY(column.type)))  # type: ignore[attr-defined]
 
 
 def fetch_rows(

@@ -10,7 +10,7 @@ from sqlalchemy.dialects.postgresql import insert
 from werkzeug.datastructures import FileStorage
 
 from chalkline.common.errors import FieldError, ValidationError
-from chalkline.infra.database import get_session
+from chalkline.infra.database import build_any_condition, get_session
 from chalkline.modules.attachments.models import Attachment
 from chalkline.modules.attachments.schemas import AttachmentReferences, AttachmentResponse
 from chalkline.modules.attachments.signing import create_signed_url
@@ -145,5 +145,6 @@ def delete_matching_attachments(*conditions: ColumnElement[bool]) -> None:
 
 def _match_records(model: type[Record], record_ids: Sequence[UUID]) -> ColumnElement[bool]:
     return and_(
-        Attachment.record_table == model.__tablename__, Attachment.record_id.in_(record_ids)
+        Attachment.record_table == model.__tablename__,
+        build_any_condition(Attachment.record_id, record_ids),
     )

@@ -1,13 +1,11 @@
 from uuid import UUID
 
-from chalkline.common.current_user import CurrentUser, Role
+from chalkline.common.current_user import CurrentUser
 from chalkline.common.errors import ForbiddenError, NotFoundError
 from chalkline.modules.attendance.schemas import SheetKey
 from chalkline.modules.classes.access import get_readable_class
 from chalkline.modules.classes.models import SchoolClass
-
-# These roles take and amend the attendance of the whole school.
-OFFICE_ROLES = (Role.OFFICER, Role.ADMIN)
+from chalkline.modules.users.access import OFFICE_ROLES
 
 
 def can_submit_class(user: CurrentUser, school_class: SchoolClass) -> bool:

@@ -8,7 +8,7 @@ from sqlalchemy import func, select
 
 from chalkline.common.clock import get_current_time_zone
 from chalkline.common.errors import ValidationError
-from chalkline.infra.database import get_session
+from chalkline.infra.database import build_any_condition, get_session
 from chalkline.modules.timetable.models import TimetableSlot
 
 
@@ -21,7 +21,7 @@ def load_first_starts(class_ids: Iterable[UUID]) -> dict[tuple[UUID, int], str]:
     """Return the `HH:mm` at which each class's first slot starts, by class id and ISO weekday."""
     rows = get_session().execute(
         select(TimetableSlot.class_id, TimetableSlot.weekday, func.min(TimetableSlot.start))
-        .where(TimetableSlot.class_id.in_(set(class_ids)))
+        .where(build_any_condition(TimetableSlot.class_id, set(class_ids)))
         .group_by(TimetableSlot.class_id, TimetableSlot.weekday)
     )
     return {(class_id, weekday): f"{start:%H:%M}" for class_id, weekday, start in rows}
@@ -31,6 +31,8 @@ def validate_late_students(
     students: list[tuple[str, UUID]], sheet_date: date, taken_at: datetime
 ) -> None:
     """Raise unless every (full name, class id) in `students` can be Late at `taken_at`."""
+    if not students:
+        return
     first_starts = load_first_starts(class_id for _, class_id in students)
     local_time = taken_at.astimezone(get_current_time_zone())
     for full_name, class_id in students:

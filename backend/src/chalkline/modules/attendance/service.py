@@ -4,13 +4,13 @@ from dataclasses import dataclass
 from datetime import date, datetime
 from uuid import UUID
 
-from sqlalchemy import any_, bindparam, select
+from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 
 from chalkline.common.clock import convert_to_school_time
 from chalkline.common.current_user import CurrentUser
 from chalkline.common.errors import FieldError, ValidationError
-from chalkline.infra.database import get_session
+from chalkline.infra.database import build_any_condition, get_session
 from chalkline.modules.attendance.late_rule import validate_late_students
 from chalkline.modules.attendance.models import (
     AttendanceDay,
@@ -130,7 +130,7 @@ def _validate_students(
         get_session()
         .execute(
             select(Student.id, Student.full_name, Student.class_id).where(
-                Student.id == any_(bindparam("ids", list(statuses)))
+                build_any_condition(Student.id, statuses)
             )
         )
         .all()

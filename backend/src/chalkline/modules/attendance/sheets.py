@@ -5,11 +5,11 @@ from datetime import date
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import case, func, select
+from sqlalchemy import ColumnElement, case, exists, func, or_, select
 
 from chalkline.common.current_user import CurrentUser
-from chalkline.infra.database import fetch_rows, get_session
-from chalkline.modules.attendance.access import OFFICE_ROLES, can_submit_class
+from chalkline.infra.database import build_any_condition, fetch_rows, get_session
+from chalkline.modules.attendance.access import can_submit_class
 from chalkline.modules.attendance.late_rule import load_first_starts
 from chalkline.modules.attendance.models import (
     AttendanceRecord,
@@ -28,6 +28,7 @@ from chalkline.modules.classes.access import build_readable_condition
 from chalkline.modules.classes.models import SchoolClass
 from chalkline.modules.students.models import Student
 from chalkline.modules.trips.models import Rider, Trip, TripDirection, TripEvent, TripEventKind
+from chalkline.modules.users.access import OFFICE_ROLES
 from chalkline.modules.users.models import User
 
 MISSING_SHEET = {
@@ -36,6 +37,7 @@ MISSING_SHEET = {
     "submitted_at": None,
     "submitted_by_name": None,
 }
+HAS_STUDENTS = exists().where(Student.class_id == SchoolClass.id, Student.is_active)
 SELECT_SHEETS = select(
     AttendanceSheet.id,
     AttendanceSheet.class_id,
@@ -59,7 +61,7 @@ SELECT_RECORDS = (
 
 def get_roster(user: CurrentUser) -> AttendanceRosterResponse:
     """Return what a phone needs to take the attendance of any date without a connection."""
-    classes = [school_class for school_class in _list_classes(user) if not school_class.is_archived]
+    classes = _list_classes(user, ~SchoolClass.is_archived)
     first_starts = load_first_starts(school_class.id for school_class in classes)
     students = fetch_rows(
         select(Student.id.label("student_id"), Student.full_name, Student.class_id)
@@ -99,21 +101,19 @@ def get_overview(user: CurrentUser, sheet_date: date) -> AttendanceOverviewRespo
         row["class_id"]: row
         for row in fetch_rows(SELECT_SHEETS.where(AttendanceSheet.date == sheet_date))
     }
-    populated_class_ids = set(
-        get_session().scalars(select(Student.class_id).where(Student.is_active).distinct())
-    )
+    has_sheet = build_any_condition(SchoolClass.id, rows)
     class_sheets = [
         _describe_sheet(school_class, rows.get(school_class.id))
-        for school_class in _list_classes(user)
-        if school_class.id in rows or school_class.id in populated_class_ids
+        for school_class in _list_classes(user, or_(has_sheet, HAS_STUDENTS))
     ]
     has_gate = bool(class_sheets) and user.has_role(*OFFICE_ROLES)
     sheets = [_describe_sheet(None, rows.get(None)), *class_sheets] if has_gate else class_sheets
 
     counts = _count_records([sheet["id"] for sheet in sheets if sheet["id"]])
+    class_sheet_ids = [sheet["id"] for sheet in class_sheets if sheet["id"]]
     exceptions = fetch_rows(
         SELECT_RECORDS.where(
-            AttendanceRecord.sheet_id.in_([sheet["id"] for sheet in class_sheets if sheet["id"]]),
+            build_any_condition(AttendanceRecord.sheet_id, class_sheet_ids),
             AttendanceRecord.status != AttendanceStatus.PRESENT,
         )
     )
@@ -123,8 +123,8 @@ def get_overview(user: CurrentUser, sheet_date: date) -> AttendanceOverviewRespo
     )
 
 
-def _list_classes(user: CurrentUser) -> list[SchoolClass]:
-    statement = select(SchoolClass).where(build_readable_condition(user, SchoolClass.id))
+def _list_classes(user: CurrentUser, condition: ColumnElement[bool]) -> list[SchoolClass]:
+    statement = select(SchoolClass).where(build_readable_condition(user, SchoolClass.id), condition)
     return list(get_session().scalars(statement.order_by(SchoolClass.name)))
 
 
@@ -139,7 +139,7 @@ def _describe_sheet(school_class: SchoolClass | None, row: dict[str, Any] | None
 def _count_records(sheet_ids: list[UUID]) -> defaultdict[UUID, dict[str, int]]:
     rows = get_session().execute(
         select(AttendanceRecord.sheet_id, AttendanceRecord.status, func.count())
-        .where(AttendanceRecord.sheet_id.in_(sheet_ids))
+        .where(build_any_condition(AttendanceRecord.sheet_id, sheet_ids))
         .group_by(AttendanceRecord.sheet_id, AttendanceRecord.status)
     )
     counts: defaultdict[UUID, dict[str, int]] = defaultdict(dict)

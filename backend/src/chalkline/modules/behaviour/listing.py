@@ -6,7 +6,7 @@ from sqlalchemy import func, select
 
 from chalkline.common.current_user import CurrentUser
 from chalkline.common.pagination import PageQuery, fetch_page
-from chalkline.infra.database import fetch_rows, get_session
+from chalkline.infra.database import build_any_condition, fetch_rows, get_session
 from chalkline.modules.attachments.service import serialize_attachments
 from chalkline.modules.behaviour.models import BehaviourEntry
 from chalkline.modules.behaviour.schemas import (
@@ -46,15 +46,16 @@ def load_recent_behaviour(user: CurrentUser) -> RecentBehaviourResponse:
     )
     # With a subquery instead of ids, the planner scans the entries of the whole school.
     student_ids = get_session().scalars(select(Student.id).where(Student.class_id.in_(class_ids)))
-    is_own_student = BehaviourEntry.student_id.in_(list(student_ids))
+    is_own_student = build_any_condition(BehaviourEntry.student_id, student_ids)
     rows = fetch_rows(
         SELECT_ENTRIES.where(is_own_student)
         .order_by(BehaviourEntry.at.desc(), BehaviourEntry.id.desc())
         .limit(RECENT_ENTRY_COUNT)
     )
+    is_listed = build_any_condition(BehaviourEntry.id, (row["id"] for row in rows))
     count_rows = fetch_rows(
         select(BehaviourEntry.student_id, BehaviourEntry.kind, func.count().label("entry_count"))
-        .where(is_own_student, BehaviourEntry.id.not_in([row["id"] for row in rows]))
+        .where(is_own_student, ~is_listed)
         .group_by(BehaviourEntry.student_id, BehaviourEntry.kind)
     )
     return RecentBehaviourResponse(

@@ -192,7 +192,7 @@ def find_contact_admin_id(user: CurrentUser) -> UUID | None:
 
 
 def list_guardian_contacts(user: CurrentUser, query: SearchQuery) -> GuardianContactPage:
-    guardian_ids = select_guardian_ids(user.id)
+    guardian_ids = select_guardian_ids(user.id, user.roles)
     statement = select(Guardian.id, Guardian.name).where(Guardian.id.in_(guardian_ids))
     if query.search:
         matches_student = build_search_condition(Student.search_text, query.search)

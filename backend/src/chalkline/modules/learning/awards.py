@@ -6,7 +6,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import ScalarSelect, exists, func, select
+from sqlalchemy import ScalarSelect, any_, bindparam, exists, func, literal, select, union_all
 
 from chalkline.common.clock import get_current_time
 from chalkline.common.current_user import Plan
@@ -40,6 +40,28 @@ BADGE_RULES = [
     BadgeRule(BadgeCode.FIVE_COURSES, "Five courses", COMPLETED_COURSE_COUNT, 5),
     BadgeRule(BadgeCode.ATTENDANCE_30_DAYS, "30-day attendance taker", ATTENDANCE_DAY_COUNT, 30),
 ]
+# Every attendance sheet runs these two statements, so they are built once.
+SELECT_DUE_CERTIFICATES = (
+    select(CourseProgress.user_id, Course.id, Course.title)
+    .join_from(CourseProgress, Course)
+    .where(
+        CourseProgress.user_id == any_(bindparam("user_ids")),
+        CourseProgress.completed_at.is_not(None),
+        ~exists().where(
+            Certificate.user_id == CourseProgress.user_id, Certificate.course_id == Course.id
+        ),
+    )
+)
+SELECT_DUE_BADGES = union_all(
+    *(
+        select(User.id, literal(rule.code.value)).where(
+            User.id == any_(bindparam("user_ids")),
+            ~exists().where(Badge.user_id == User.id, Badge.code == rule.code),
+            rule.current_count >= rule.required_count,
+        )
+        for rule in BADGE_RULES
+    )
+)
 
 
 def issue_earned_awards(plan: Plan, user_ids: Sequence[UUID] | None = None) -> None:
@@ -52,8 +74,7 @@ def issue_earned_awards(plan: Plan, user_ids: Sequence[UUID] | None = None) -> N
         users = users.where(User.id.in_(user_ids))
     locked_user_ids = get_session().scalars(users).all()
     _issue_course_certificates(locked_user_ids)
-    for rule in BADGE_RULES:
-        _issue_badge(rule, locked_user_ids)
+    _issue_badges(locked_user_ids)
 
 
 def award_certificate(user: User, title: str) -> Certificate:
@@ -85,18 +106,7 @@ def list_badges(user_id: UUID) -> list[BadgeResponse]:
 
 
 def _issue_course_certificates(user_ids: Sequence[UUID]) -> None:
-    has_certificate = exists().where(
-        Certificate.user_id == CourseProgress.user_id, Certificate.course_id == Course.id
-    )
-    completions = get_session().execute(
-        select(CourseProgress.user_id, Course.id, Course.title)
-        .join_from(CourseProgress, Course)
-        .where(
-            CourseProgress.user_id.in_(user_ids),
-            CourseProgress.completed_at.is_not(None),
-            ~has_certificate,
-        )
-    )
+    completions = get_session().execute(SELECT_DUE_CERTIFICATES, {"user_ids": user_ids})
     earner_ids_by_title: defaultdict[str, list[UUID]] = defaultdict(list)
     for user_id, course_id, title in completions:
         _create_certificate(user_id, course_id, title)
@@ -117,15 +127,10 @@ def _create_certificate(user_id: UUID, course_id: UUID | None, title: str) -> Ce
     return certificate
 
 
-def _issue_badge(rule: BadgeRule, user_ids: Sequence[UUID]) -> None:
+def _issue_badges(user_ids: Sequence[UUID]) -> None:
     session = get_session()
-    earner_ids = session.scalars(
-        select(User.id).where(
-            User.id.in_(user_ids),
-            ~exists().where(Badge.user_id == User.id, Badge.code == rule.code),
-            rule.current_count >= rule.required_count,
-        )
-    ).all()
-    if earner_ids:
-        session.add_all(Badge(user_id=user_id, code=rule.code) for user_id in earner_ids)
-        notices.notify_badge_earners(earner_ids, rule.title)
+    due_badges = session.execute(SELECT_DUE_BADGES, {"user_ids": user_ids}).all()
+    for rule in BADGE_RULES:
+        if earner_ids := [user_id for user_id, code in due_badges if code == rule.code]:
+            session.add_all(Badge(user_id=user_id, code=rule.code) for user_id in earner_ids)
+            notices.notify_badge_earners(earner_ids, rule.title)

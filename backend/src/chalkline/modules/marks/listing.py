@@ -8,7 +8,7 @@ from uuid import UUID
 from sqlalchemy import func, select
 
 from chalkline.common.current_user import CurrentUser
-from chalkline.infra.database import fetch_rows, get_session
+from chalkline.infra.database import build_any_condition, fetch_rows, get_session
 from chalkline.modules.classes.access import build_teaching_condition
 from chalkline.modules.classes.models import SchoolClass
 from chalkline.modules.marks.models import Assessment, Mark
@@ -61,7 +61,7 @@ def load_scores(assessment_ids: Sequence[UUID]) -> dict[UUID, dict[UUID, Decimal
     """Return the stored scores by assessment id, then by student id."""
     statement = (
         select(Mark.assessment_id, func.array_agg(Mark.student_id), func.array_agg(Mark.score))
-        .where(Mark.assessment_id.in_(assessment_ids))
+        .where(build_any_condition(Mark.assessment_id, assessment_ids))
         .group_by(Mark.assessment_id)
     )
     stored_scores: dict[UUID, dict[UUID, Decimal | None]] = defaultdict(dict)

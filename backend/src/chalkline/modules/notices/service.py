@@ -1,13 +1,13 @@
 from collections.abc import Iterable
 from dataclasses import dataclass
-from uuid import UUID, uuid4
+from uuid import UUID
 
-from sqlalchemy import ColumnElement, select, update
+from sqlalchemy import ARRAY, ColumnElement, Executable, bindparam, func, select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from chalkline.common.clock import get_current_time
 from chalkline.common.text import truncate_text
-from chalkline.infra.database import fetch_rows, get_session
+from chalkline.infra.database import build_any_condition, fetch_unscoped_rows, get_session
 from chalkline.infra.socket_server import emit_after_commit, get_user_room
 from chalkline.modules.notices.listing import RESPONSE_COLUMNS
 from chalkline.modules.notices.models import Notice, NoticeCategory, NoticePreferences
@@ -39,6 +39,29 @@ class Recipient:
     is_silenced: bool
 
 
+def _build_upsert_statement() -> Executable:
+    """Return the statement that stores one notice per element of the recipients' arrays."""
+    columns = Notice.__table__.c
+    recipient_names = ["school_id", "user_id", "push_at"]
+    content_names = [name for name in columns.keys() if name not in {"id", *recipient_names}]  # noqa: SIM118
+    values = {
+        "id": func.gen_random_uuid(),
+        **{name: bindparam(f"new_{name}", type_=columns[name].type) for name in content_names},
+        **{
+            name: func.unnest(bindparam(f"new_{name}", type_=ARRAY(columns[name].type)))
+            for name in recipient_names
+        },
+    }
+    statement = insert(Notice).from_select(list(values), select(*values.values()))
+    return statement.on_conflict_do_update(
+        index_elements=[Notice.user_id, Notice.collapse_key],
+        set_={name: statement.excluded[name] for name in [*content_names, "push_at"]},
+    ).returning(*RESPONSE_COLUMNS, Notice.user_id, Notice.push_at)
+
+
+UPSERT_NOTICES = _build_upsert_statement()
+
+
 def send_notice(
     recipient_ids: Iterable[UUID],
     *,
@@ -58,8 +81,12 @@ def send_notice(
     """
     if url is not None and not url.lower().startswith("https://"):
         raise ValueError(f"url must start with https://, got {url!r}")
+    recipients = list_recipients(set(recipient_ids) - {actor_id}, category)
+    if not recipients:
+        return
+
     now = get_current_time()
-    content = {
+    values = {
         "category": category,
         "title": truncate_text(title, MAX_TITLE_LENGTH),
         "body": truncate_text(body, MAX_BODY_LENGTH),
@@ -69,29 +96,14 @@ def send_notice(
         "created_at": now,
         "is_read": False,
         "push_attempt_count": 0,
+        "school_id": [recipient.school_id for recipient in recipients],
+        "user_id": [recipient.user_id for recipient in recipients],
+        "push_at": [
+            None if is_list_only or recipient.is_silenced else now for recipient in recipients
+        ],
     }
-    rows = [
-        {
-            **content,
-            "id": uuid4(),
-            "school_id": recipient.school_id,
-            "user_id": recipient.user_id,
-            "push_at": None if is_list_only or recipient.is_silenced else now,
-        }
-        for recipient in list_recipients(recipient_ids, category)
-        if recipient.user_id != actor_id
-    ]
-    if not rows:
-        return
-
-    # As parameters, `rows` reuse one compiled statement. With `values` each call would compile.
-    statement = insert(Notice).execution_options(render_nulls=True)
-    upsert = statement.on_conflict_do_update(
-        index_elements=[Notice.user_id, Notice.collapse_key],
-        set_={name: statement.excluded[name] for name in [*content, "push_at"]},
-    )
-    returned_columns = [*RESPONSE_COLUMNS, Notice.user_id, Notice.push_at]
-    for row in fetch_rows(upsert.returning(*returned_columns), rows):
+    parameters = {f"new_{name}": value for name, value in values.items()}
+    for row in fetch_unscoped_rows(UPSERT_NOTICES, parameters):
         event = NoticeEvent(
             notice=NoticeResponse.model_validate(row), is_silent=row["push_at"] is None
         )
@@ -105,7 +117,7 @@ def list_recipients(user_ids: Iterable[UUID], category: NoticeCategory) -> list[
         select(User.id, User.school_id, School.time_zone, NoticePreferences)
         .join_from(User, School, School.id == User.school_id)
         .outerjoin(NoticePreferences, NoticePreferences.user_id == User.id)
-        .where(User.id.in_(list(user_ids)), User.is_active)
+        .where(build_any_condition(User.id, user_ids), User.is_active)
         .order_by(User.id)
     )
     return [

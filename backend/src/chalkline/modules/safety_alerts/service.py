@@ -11,14 +11,13 @@ from chalkline.common.current_user import CurrentUser
 from chalkline.common.errors import ValidationError
 from chalkline.infra.database import get_session
 from chalkline.infra.socket_server import emit_after_commit, get_role_room
-from chalkline.modules.attendance.access import OFFICE_ROLES
 from chalkline.modules.notices.models import NoticeCategory
 from chalkline.modules.notices.service import DeepLink, send_notice
 from chalkline.modules.safety_alerts import conditions
 from chalkline.modules.safety_alerts.models import SafetyAlert
 from chalkline.modules.safety_alerts.schemas import SafetyAlertEvent
 from chalkline.modules.trips.models import Trip, TripDirection, TripEvent, TripEventKind
-from chalkline.modules.users.access import build_active_role_condition
+from chalkline.modules.users.access import OFFICE_ROLES, build_active_role_condition
 from chalkline.modules.users.models import User
 
 

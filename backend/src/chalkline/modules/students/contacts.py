@@ -1,5 +1,6 @@
 """Which staff members and guardians may message each other. The rule is symmetric."""
 
+from collections.abc import Collection
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, and_, or_, select, tuple_, union_all
@@ -12,7 +13,7 @@ from chalkline.modules.classes.models import SchoolClass
 from chalkline.modules.students.models import Student, StudentGuardian
 from chalkline.modules.timetable.models import TimetableSlot
 from chalkline.modules.trips.models import Rider, Trip, TripStatus
-from chalkline.modules.users.access import build_active_role_condition
+from chalkline.modules.users.access import OFFICE_ROLES, build_active_role_condition
 from chalkline.modules.users.models import User
 
 TEACHES_STUDENT = tuple_(User.id, Student.class_id).in_(
@@ -24,27 +25,28 @@ TEACHES_STUDENT = tuple_(User.id, Student.class_id).in_(
 DRIVES_STUDENT_ROUTE = tuple_(User.id, Student.route_id).in_(select(Route.driver_id, Route.id))
 
 
-def build_contact_condition() -> ColumnElement[bool]:
-    """Return the join condition that `User` may message the guardians of `Student`."""
-    return and_(
-        Student.is_active,
-        or_(
-            build_active_role_condition(Role.OFFICER, Role.ADMIN),
+def build_contact_condition(known_roles: Collection[Role] = ()) -> ColumnElement[bool]:
+    """Return the join condition that `User` may message the guardians of `Student`.
+
+    An office role in `known_roles` omits the other roles' subqueries, whose estimated cost makes
+    the planner read every guardian of the school for one page.
+    """
+    conditions = [build_active_role_condition(*OFFICE_ROLES)]
+    if set(known_roles).isdisjoint(OFFICE_ROLES):
+        drives_student = or_(DRIVES_STUDENT_ROUTE, _build_rider_condition())
+        conditions += [
             and_(build_active_role_condition(Role.TEACHER), TEACHES_STUDENT),
-            and_(
-                build_active_role_condition(Role.DRIVER),
-                or_(DRIVES_STUDENT_ROUTE, _build_rider_condition()),
-            ),
-        ),
-    )
+            and_(build_active_role_condition(Role.DRIVER), drives_student),
+        ]
+    return and_(Student.is_active, or_(*conditions))
 
 
-def select_guardian_ids(user_id: UUID) -> Select[UUID]:
+def select_guardian_ids(user_id: UUID, known_roles: Collection[Role] = ()) -> Select[UUID]:
     """Return the statement that selects the guardians of `user_id`, once per student."""
     return (
         select(StudentGuardian.guardian_id)
         .join_from(StudentGuardian, Student)
-        .join(User, build_contact_condition())
+        .join(User, build_contact_condition(known_roles))
         .where(User.id == user_id)
     )
 

@@ -9,6 +9,8 @@ from chalkline.modules.users.models import User
 from chalkline.modules.users.schemas import normalize_username
 
 TEACHING_ROLES = (Role.TEACHER, Role.ADMIN)
+# These roles reach every student of the school, and take or amend any attendance.
+OFFICE_ROLES = (Role.OFFICER, Role.ADMIN)
 
 
 def get_user(user_id: UUID) -> User:
