@@ -73,3 +73,13 @@ def test_second_import_changes_nothing(admin_client):
     import_slots(admin_client, *rows)
 
     assert import_slots(admin_client, *rows).json["counts"]["unchanged"] == 2
+
+
+def test_teachers_stored_slot_in_a_class_outside_the_file_is_an_overlap(admin_client, school_class):
+    create_slot(school_class)
+
+    response = import_slots(admin_client, "6A,Mon,08:00,08:45,Art,Nadia Karim")
+
+    assert list_errors(response) == [
+        (2, "start", "Nadia Karim already teaches Mathematics to 5B at 08:00–08:45.")
+    ]

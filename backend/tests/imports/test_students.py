@@ -32,6 +32,14 @@ def test_id_matches_a_renamed_student(admin_client, rider):
     assert list_student_names() == ["Adam Reid"]
 
 
+def test_id_matches_a_student_whose_class_is_not_in_the_file(admin_client, rider):
+    update_record(rider, external_id="00417")
+
+    response = send_file(admin_client, "id,name,class\n00417,Adam Reed,6A\n")
+
+    assert (response.json["counts"]["updated"], list_student_names()) == (1, ["Adam Reed"])
+
+
 def test_name_and_class_match_a_student_and_empty_cells_clear_nothing(admin_client, rider, stop):
     send_file(admin_client, "id,name,class,route,stop\n7,adam reed,5b,,\n")
 
@@ -68,6 +76,13 @@ def test_route_and_stop_match_by_name(admin_client, stop):
     assert [student.stop_id for student in list_records(Student)] == [stop.id]
 
 
+def test_stop_name_alone_selects_its_route(admin_client, stop):
+    send_file(admin_client, "name,class,stop\nAnn,5B,orchard way\n")
+
+    [student] = list_records(Student)
+    assert (student.route_id, student.stop_id) == (stop.route_id, stop.id)
+
+
 def test_refused_row_creates_neither_its_class_nor_its_guardian(admin_client, stop):
     response = send_file(admin_client, "name,class,route,stop,parent\nAnn,9Z,North Loop,Moon,Pat\n")
 
@@ -89,6 +104,14 @@ def test_siblings_share_a_guardian_by_email(admin_client):
     )
 
     assert (list_guardian_names(), len(list_records(StudentGuardian))) == (["Pat"], 2)
+
+
+def test_email_matches_a_stored_guardian_of_another_class_in_any_case(admin_client, rider):
+    create_guardian(rider, name="Chloé", email="CHLOÉ@example.org")
+
+    send_file(admin_client, f"{GUARDIAN_HEADER}\nBen,6A,Chloé,chloé@Example.org\n")
+
+    assert (list_guardian_names(), len(list_records(StudentGuardian))) == (["Chloé"], 2)
 
 
 def test_guardian_with_only_an_email_takes_it_as_the_name(admin_client):

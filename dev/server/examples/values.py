@@ -40,7 +40,7 @@ class ExampleSchool:
 
 
 def create_example_file(request: ExampleRequest) -> bytes:
-    return b"name\nAnn Lee\n" if "/imports/" in request.path else _create_image()
+    return _create_class_list() if "/imports/" in request.path else _create_image()
 
 
 def prepare_example_school(demo: DemoSchool) -> ExampleSchool:
@@ -102,6 +102,14 @@ def _list_plain_values(demo: DemoSchool) -> dict[str, object]:
         "reopen_attendance:date": str(now.date() - timedelta(days=2)),
         "year": now.year,
     }
+
+
+def _create_class_list() -> bytes:
+    rows = [
+        f"E{number},Pupil {number},North Loop,Orchard Way,Parent {number},p{number}@example.org"
+        for number in range(30)
+    ]
+    return "\n".join(["Student ID,Name,Route,Stop,Guardian name,Guardian email", *rows]).encode()
 
 
 def _create_image() -> bytes:

@@ -7,13 +7,13 @@ from sqlalchemy.orm import Mapped, mapped_column
 from chalkline.infra.database import PrimaryKey
 from chalkline.infra.tenancy import TenantModel
 from chalkline.modules.coursework.models import Coursework
-from chalkline.modules.subjects.models import create_subject_foreign_key
+from chalkline.modules.subjects.models import create_subject_reference
 
 
 class Assignment(Coursework):
     __tablename__ = "assignments"
     __table_args__ = (
-        create_subject_foreign_key(),
+        *create_subject_reference(),
         Index(None, "school_id", "due_at", "id"),
         Index(None, "class_id", "due_at"),
     )

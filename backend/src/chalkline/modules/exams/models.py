@@ -10,7 +10,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 from chalkline.infra.database import PrimaryKey
 from chalkline.infra.tenancy import TenantModel
 from chalkline.modules.coursework.models import Coursework
-from chalkline.modules.subjects.models import create_subject_foreign_key
+from chalkline.modules.subjects.models import create_subject_reference
 
 
 class QuestionType(StrEnum):
@@ -34,7 +34,7 @@ class ExamQuestion(TenantModel):
 class Exam(Coursework):
     __tablename__ = "exams"
     __table_args__ = (
-        create_subject_foreign_key(),
+        *create_subject_reference(),
         CheckConstraint("closes_at > opens_at", name="window_order"),
         Index(None, "school_id", "opens_at", "id"),
         Index(None, "class_id", "closes_at"),

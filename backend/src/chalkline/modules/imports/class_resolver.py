@@ -1,5 +1,6 @@
 """Resolves a row's class by name, and creates the classes that the school lacks."""
 
+from collections.abc import Sequence
 from dataclasses import dataclass
 from uuid import UUID, uuid4
 
@@ -46,10 +47,15 @@ class ClassResolver:
 
     def resolve_class(self, values: RowValues) -> ClassReference:
         """Return the row's class. A new one is created only if `register_class` follows."""
-        name = values.get(CLASS_FIELD.key, self._default_name)
+        name = self._get_class_name(values)
         if school_class := self._classes.get(normalize_name(name)):
             return school_class
         return ClassReference(uuid4(), validate_values(ClassRequest, {"name": name}, "class.").name)
+
+    def list_class_ids(self, rows: Sequence[RowValues]) -> list[UUID]:
+        """Return the ids of the existing classes that `rows` name."""
+        keys = {normalize_name(self._get_class_name(values)) for values in rows}
+        return [self._classes[key].id for key in keys & self._classes.keys()]
 
     def register_class(self, school_class: ClassReference) -> None:
         key = normalize_name(school_class.name)
@@ -67,3 +73,6 @@ class ClassResolver:
             for school_class in self.new_classes
         ]
         upsert_rows(SchoolClass, self._admin.school_id, rows)
+
+    def _get_class_name(self, values: RowValues) -> str:
+        return values.get(CLASS_FIELD.key, self._default_name)

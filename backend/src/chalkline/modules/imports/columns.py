@@ -4,6 +4,7 @@ import re
 from collections import Counter
 from collections.abc import Sequence
 from dataclasses import dataclass
+from functools import cached_property
 
 from chalkline.modules.imports.schemas import IGNORED_FIELD
 
@@ -24,6 +25,11 @@ class ImportField:
     examples: tuple[str, str] | None = None
     is_required: bool = False
 
+    @cached_property
+    def normalized_headings(self) -> list[str]:
+        headings = [self.label, *self.aliases.split(",")]
+        return [normalize_heading(heading) for heading in headings if heading]
+
 
 def normalize_heading(heading: str) -> str:
     return NON_ALPHANUMERIC.sub("", heading).casefold()
@@ -37,8 +43,7 @@ def match_columns(headings: Sequence[str], fields: Sequence[ImportField]) -> lis
     names = [normalize_heading(heading) for heading in headings]
     keys_by_name: dict[str, str] = {}
     for field in fields:
-        aliases = map(normalize_heading, [field.label, *field.aliases.split(",")])
-        if name := next((alias for alias in aliases if alias and alias in names), None):
+        if name := next((alias for alias in field.normalized_headings if alias in names), None):
             keys_by_name.setdefault(name, field.key)
     return [keys_by_name.get(name, IGNORED_FIELD) for name in names]
 

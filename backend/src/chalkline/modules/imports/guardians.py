@@ -1,16 +1,18 @@
 """Matches a row's guardians. An import adds and updates guardians, and never removes one."""
 
 from collections import defaultdict
+from collections.abc import Iterable, Sequence
 from dataclasses import asdict, dataclass
 from uuid import UUID, uuid4
 
-from sqlalchemy import select
+from sqlalchemy import or_, select
 
 from chalkline.common.errors import FieldError
-from chalkline.infra.database import fetch_rows, get_session
+from chalkline.infra.database import build_any_condition, fetch_rows, get_session
 from chalkline.modules.imports.columns import ImportField
 from chalkline.modules.imports.importer import (
     RowValues,
+    collect_cells,
     normalize_name,
     upsert_rows,
     validate_values,
@@ -50,6 +52,10 @@ GUARDIAN_FIELDS = [
 ]
 
 
+def _collect_guardian_cells(rows: Sequence[RowValues], name: str) -> set[str]:
+    return collect_cells(rows, *(f"guardians.{index}.{name}" for index in range(GUARDIANS_PER_ROW)))
+
+
 @dataclass(frozen=True)
 class GuardianValues:
     id: UUID
@@ -59,7 +65,10 @@ class GuardianValues:
 
 
 class GuardianMatcher:
-    def __init__(self, school_id: UUID) -> None:
+    def __init__(
+        self, school_id: UUID, student_ids: Iterable[UUID], rows: Sequence[RowValues]
+    ) -> None:
+        """Load the guardians of `student_ids`, and those with an ID or an email of `rows`."""
         self._school_id = school_id
         self._guardians: dict[UUID, GuardianValues] = {}
         self._ids_by_external_id: dict[str, UUID] = {}
@@ -69,13 +78,20 @@ class GuardianMatcher:
         self._changed_ids: set[UUID] = set()
         self._new_links: list[dict[str, UUID]] = []
 
-        for row in fetch_rows(
-            select(Guardian.id, Guardian.name, Guardian.email, Guardian.external_id)
-        ):
-            self._index_guardian(GuardianValues(**row))
-        links = select(StudentGuardian.student_id, StudentGuardian.guardian_id)
+        links = select(StudentGuardian.student_id, StudentGuardian.guardian_id).where(
+            build_any_condition(StudentGuardian.student_id, student_ids)
+        )
         for student_id, guardian_id in get_session().execute(links):
             self._ids_by_student[student_id].add(guardian_id)
+        emails = {email.lower() for email in _collect_guardian_cells(rows, "email")}
+        can_match = or_(
+            build_any_condition(Guardian.id, set().union(*self._ids_by_student.values())),
+            build_any_condition(Guardian.external_id, _collect_guardian_cells(rows, "externalId")),
+            build_any_condition(Guardian.lowercase_email, emails),
+        )
+        columns = [Guardian.id, Guardian.name, Guardian.email, Guardian.external_id]
+        for row in fetch_rows(select(*columns).where(can_match)):
+            self._index_guardian(GuardianValues(**row))
 
     def match_guardians(self, student_id: UUID, values: RowValues) -> list[GuardianValues]:
         """Return the row's guardians as they would be stored, without changing the plan."""
@@ -148,7 +164,7 @@ class GuardianMatcher:
                 if not (request.external_id and guardian.external_id)
             ]
 
-        email_matches = list_candidates(self._ids_by_email[(request.email or "").casefold()])
+        email_matches = list_candidates(self._ids_by_email[(request.email or "").lower()])
         name_matches = [
             guardian
             for guardian in email_matches or list_candidates(self._ids_by_student[student_id])
@@ -181,9 +197,9 @@ class GuardianMatcher:
 
     def _index_guardian(self, guardian: GuardianValues) -> None:
         if (previous := self._guardians.get(guardian.id)) and previous.email:
-            self._ids_by_email[previous.email.casefold()].discard(guardian.id)
+            self._ids_by_email[previous.email.lower()].discard(guardian.id)
         self._guardians[guardian.id] = guardian
         if guardian.external_id:
             self._ids_by_external_id[guardian.external_id] = guardian.id
         if guardian.email:
-            self._ids_by_email[guardian.email.casefold()].add(guardian.id)
+            self._ids_by_email[guardian.email.lower()].add(guardian.id)

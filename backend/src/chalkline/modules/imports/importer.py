@@ -33,7 +33,7 @@ NAME_PART_FIELDS = [
 
 
 class Importer(Protocol):
-    """Loads the school's records once, plans each row in memory, and then writes in bulk."""
+    """Loads the records that rows can match, plans each row in memory, and writes in bulk."""
 
     def plan_row(self, row_number: int, values: RowValues) -> tuple[RowOutcome, str]:
         """Return the row's outcome and its record's name.
@@ -58,6 +58,11 @@ def validate_values(
 def normalize_name(name: str) -> str:
     """Return the key under which names that differ only in case or spacing are equal."""
     return " ".join(name.replace("’", "'").split()).casefold()
+
+
+def collect_cells(rows: Sequence[RowValues], *keys: str) -> set[str]:
+    """Return the distinct values that `rows` hold for any of `keys`."""
+    return {values[key] for values in rows for key in keys if key in values}
 
 
 def get_person_name(values: RowValues, full_name_key: str) -> str:

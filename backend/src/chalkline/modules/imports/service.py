@@ -14,7 +14,7 @@ from chalkline.modules.imports.columns import (
     find_matching_error,
     match_columns,
 )
-from chalkline.modules.imports.importer import Importer
+from chalkline.modules.imports.importer import Importer, RowValues
 from chalkline.modules.imports.schemas import (
     IGNORED_FIELD,
     ImportKind,
@@ -35,7 +35,7 @@ MAX_PASS_COUNT = 10
 @dataclass(frozen=True)
 class ImportDefinition:
     fields: Sequence[ImportField]
-    create_importer: Callable[[CurrentUser, ClassResolver], Importer]
+    create_importer: Callable[[CurrentUser, ClassResolver, Sequence[RowValues]], Importer]
 
     def count_headings(self, cells: list[str]) -> int:
         return len(set(match_columns(cells, self.fields)) - {IGNORED_FIELD})
@@ -68,7 +68,8 @@ def import_file(
 
     rows = []
     if not matching_error and (query.class_id or not needs_class):
-        importer = definition.create_importer(admin, classes)
+        row_values = [_get_row_values(keys, row) for row in table.rows]
+        importer = definition.create_importer(admin, classes, row_values)
         rows = run_in_thread(lambda: _plan_rows(importer, table, keys))
         if not is_preview:
             classes.save_changes()
@@ -122,18 +123,21 @@ def _plan_rows(importer: Importer, table: Table, keys: list[str]) -> list[Import
     return list(results.values())
 
 
-def _plan_row(
-    importer: Importer, header: TableRow, keys: list[str], row: TableRow
-) -> ImportRowResponse:
-    values = {
+def _get_row_values(keys: list[str], row: TableRow) -> RowValues:
+    return {
         key: cell
         for key, cell in zip(keys, row.cells, strict=False)
         if cell and key != IGNORED_FIELD
     }
+
+
+def _plan_row(
+    importer: Importer, header: TableRow, keys: list[str], row: TableRow
+) -> ImportRowResponse:
     try:
         if any(row.cells[len(keys) :]):
             raise FieldError("", "This row has more cells than there are headings.")
-        outcome, name = importer.plan_row(row.number, values)
+        outcome, name = importer.plan_row(row.number, _get_row_values(keys, row))
     except FieldError as error:
         return ImportRowResponse(
             row=row.number,

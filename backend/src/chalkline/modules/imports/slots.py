@@ -1,18 +1,20 @@
 """Imports timetable slots. A row updates the slot with the same class, weekday and start."""
 
 from collections import defaultdict
+from collections.abc import Sequence
 from datetime import time
 from uuid import UUID, uuid4
 
-from sqlalchemy import select
+from sqlalchemy import or_, select
 
 from chalkline.common.current_user import CurrentUser
 from chalkline.common.errors import FieldError
-from chalkline.infra.database import get_session
+from chalkline.infra.database import build_any_condition, get_session
 from chalkline.modules.imports.class_resolver import CLASS_FIELD, ClassResolver
 from chalkline.modules.imports.columns import ImportField
 from chalkline.modules.imports.importer import (
     RowValues,
+    collect_cells,
     get_outcome,
     normalize_name,
     upsert_rows,
@@ -41,7 +43,9 @@ SLOT_FIELDS = [
 
 
 class SlotImporter:
-    def __init__(self, admin: CurrentUser, classes: ClassResolver) -> None:
+    def __init__(
+        self, admin: CurrentUser, classes: ClassResolver, rows: Sequence[RowValues]
+    ) -> None:
         self._admin = admin
         self._classes = classes
         self._teachers: defaultdict[str, set[tuple[UUID, str]]] = defaultdict(set)
@@ -55,7 +59,7 @@ class SlotImporter:
         ):
             for name in [user.username, user.display_name]:
                 self._teachers[normalize_name(name)].add((user.id, user.display_name))
-        for slot in load_slots():
+        for slot in self._load_related_slots(rows):
             self._index_slot(slot)
 
     def plan_row(self, row_number: int, values: RowValues) -> tuple[RowOutcome, str]:
@@ -110,6 +114,17 @@ class SlotImporter:
             for slot in self._changed_slots
         ]
         upsert_rows(TimetableSlot, school_id, rows)
+
+    def _load_related_slots(self, rows: Sequence[RowValues]) -> list[SlotResponse]:
+        """Return the slots of the classes in `rows`, and of each teacher that a row can get."""
+        has_class = build_any_condition(TimetableSlot.class_id, self._classes.list_class_ids(rows))
+        teacher_ids = {self._admin.id}
+        teacher_ids.update(get_session().scalars(select(TimetableSlot.teacher_id).where(has_class)))
+        for name in collect_cells(rows, "teacherId"):
+            teacher_ids.update(user_id for user_id, _ in self._teachers[normalize_name(name)])
+        return load_slots(
+            or_(has_class, build_any_condition(TimetableSlot.teacher_id, teacher_ids))
+        )
 
     def _resolve_teacher(self, name: str | None, match: SlotResponse | None) -> tuple[UUID, str]:
         """Return the id and name of the teacher whose username or full name is `name`."""

@@ -1,19 +1,21 @@
 """Imports staff. A new user has no password, and cannot sign in until an admin issues one."""
 
 import re
+from collections.abc import Sequence
 from uuid import UUID, uuid4
 
 from sqlalchemy import select
 
 from chalkline.common.current_user import CurrentUser, Role
 from chalkline.common.errors import FieldError
-from chalkline.infra.database import get_session
+from chalkline.infra.database import build_any_condition, get_session
 from chalkline.modules.auth.service import disconnect_user_sockets
 from chalkline.modules.imports.class_resolver import ClassResolver
 from chalkline.modules.imports.columns import ImportField
 from chalkline.modules.imports.importer import (
     NAME_PART_FIELDS,
     RowValues,
+    collect_cells,
     get_outcome,
     get_person_name,
     normalize_name,
@@ -22,7 +24,7 @@ from chalkline.modules.imports.importer import (
 )
 from chalkline.modules.imports.schemas import RowOutcome
 from chalkline.modules.users.models import User
-from chalkline.modules.users.schemas import CreateUserRequest
+from chalkline.modules.users.schemas import CreateUserRequest, normalize_username
 
 STAFF_FIELDS = [
     ImportField(
@@ -58,9 +60,15 @@ ROLES_BY_NAME = {role.value: role for role in Role} | {
 
 
 class StaffImporter:
-    def __init__(self, admin: CurrentUser, _classes: ClassResolver) -> None:
+    def __init__(
+        self, admin: CurrentUser, _classes: ClassResolver, rows: Sequence[RowValues]
+    ) -> None:
+        usernames = map(normalize_username, collect_cells(rows, "username"))
+        users = get_session().scalars(
+            select(User).where(build_any_condition(User.username, usernames))
+        )
         self._admin = admin
-        self._users = {user.username: user for user in get_session().scalars(select(User))}
+        self._users = {user.username: user for user in users}
         self._row_numbers: dict[str, int] = {}
         self._changes: dict[UUID, CreateUserRequest] = {}
 

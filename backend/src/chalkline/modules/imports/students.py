@@ -1,20 +1,22 @@
 """Imports students with their class, transport and guardians."""
 
 from collections import defaultdict
+from collections.abc import Sequence
 from dataclasses import asdict, dataclass, fields
 from uuid import UUID, uuid4
 
-from sqlalchemy import select
+from sqlalchemy import or_, select
 
 from chalkline.common.current_user import CurrentUser
 from chalkline.common.errors import FieldError
-from chalkline.infra.database import fetch_rows
+from chalkline.infra.database import build_any_condition, fetch_rows
 from chalkline.modules.imports.class_resolver import CLASS_FIELD, ClassResolver
 from chalkline.modules.imports.columns import ImportField
 from chalkline.modules.imports.guardians import GUARDIAN_FIELDS, GuardianMatcher
 from chalkline.modules.imports.importer import (
     NAME_PART_FIELDS,
     RowValues,
+    collect_cells,
     get_outcome,
     get_person_name,
     normalize_name,
@@ -66,19 +68,25 @@ class StudentValues:
 
 
 class StudentImporter:
-    def __init__(self, admin: CurrentUser, classes: ClassResolver) -> None:
+    def __init__(
+        self, admin: CurrentUser, classes: ClassResolver, rows: Sequence[RowValues]
+    ) -> None:
         self._school_id = admin.school_id
         self._classes = classes
-        self._transport = TransportResolver()
-        self._guardians = GuardianMatcher(admin.school_id)
+        self._transport = TransportResolver(rows)
         self._students: dict[UUID, StudentValues] = {}
         self._ids_by_external_id: dict[str, UUID] = {}
         self._ids_by_name: defaultdict[tuple[str, UUID], set[UUID]] = defaultdict(set)
         self._row_numbers: dict[UUID, int] = {}
         self._changed_ids: set[UUID] = set()
         columns = [getattr(Student, field.name) for field in fields(StudentValues)]
-        for row in fetch_rows(select(*columns)):
+        can_match = or_(
+            build_any_condition(Student.external_id, collect_cells(rows, "externalId")),
+            build_any_condition(Student.class_id, classes.list_class_ids(rows)),
+        )
+        for row in fetch_rows(select(*columns).where(can_match)):
             self._index_student(StudentValues(**row))
+        self._guardians = GuardianMatcher(admin.school_id, self._students.keys(), rows)
 
     def plan_row(self, row_number: int, values: RowValues) -> tuple[RowOutcome, str]:
         school_class = self._classes.resolve_class(values)

@@ -9,7 +9,7 @@ from chalkline.common.clock import get_current_time
 from chalkline.common.constraints import describe_violation
 from chalkline.infra.database import PrimaryKey, SortedText
 from chalkline.infra.tenancy import TenantModel
-from chalkline.modules.subjects.models import create_subject_foreign_key
+from chalkline.modules.subjects.models import create_subject_reference
 
 
 class Assessment(TenantModel):
@@ -18,7 +18,7 @@ class Assessment(TenantModel):
     __tablename__ = "assessments"
     __table_args__ = (
         PrimaryKeyConstraint("id", info=describe_violation("id", "id is already in use.")),
-        create_subject_foreign_key(),
+        *create_subject_reference(),
         CheckConstraint("max_score > 0", name="max_score_positive"),
     )
 

@@ -4,13 +4,13 @@ from sqlalchemy import Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from chalkline.modules.coursework.models import Coursework
-from chalkline.modules.subjects.models import create_subject_foreign_key
+from chalkline.modules.subjects.models import create_subject_reference
 
 
 class OnlineClass(Coursework):
     __tablename__ = "online_classes"
     __table_args__ = (
-        create_subject_foreign_key(),
+        *create_subject_reference(),
         Index(None, "school_id", "starts_at", "id"),
         Index(None, "class_id", "ends_at"),
         Index(

@@ -55,6 +55,7 @@ class Guardian(TenantModel):
             ),
         ),
         Index(None, "school_id", "name", "id"),
+        Index(None, "school_id", "lowercase_email"),
         create_search_index("search_text"),
     )
 
@@ -64,6 +65,9 @@ class Guardian(TenantModel):
         Computed("normalize_search_text(name)", persisted=True)
     )
     email: Mapped[str | None]
+    lowercase_email: Mapped[str | None] = mapped_column(
+        Computed('lower(email COLLATE "und-x-icu")', persisted=True)
+    )
     external_id: Mapped[str | None]
 
 

@@ -1,6 +1,6 @@
 import unicodedata
 
-from sqlalchemy import ForeignKeyConstraint, UniqueConstraint
+from sqlalchemy import ForeignKeyConstraint, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped
 
 from chalkline.common.constraints import describe_violation
@@ -27,8 +27,9 @@ def normalize_subject_name(name: str) -> str:
     return unicodedata.normalize("NFC", " ".join(name.split()).casefold())
 
 
-def create_subject_foreign_key() -> ForeignKeyConstraint:
-    """Return the constraint for a table's `subject` column, which makes it follow a rename."""
-    return ForeignKeyConstraint(
+def create_subject_reference() -> tuple[ForeignKeyConstraint, Index]:
+    """Return the foreign key that makes a `subject` column follow a rename, and its index."""
+    foreign_key = ForeignKeyConstraint(
         ["school_id", "subject"], ["subjects.school_id", "subjects.name"], onupdate="CASCADE"
     )
+    return foreign_key, Index(None, "school_id", "subject")

@@ -8,7 +8,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 from chalkline.common.constraints import describe_violation
 from chalkline.infra.database import PrimaryKey, SortedText
 from chalkline.infra.tenancy import TenantModel
-from chalkline.modules.subjects.models import create_subject_foreign_key
+from chalkline.modules.subjects.models import create_subject_reference
 
 # PostgreSQL has no range of times, so both bounds are put on one arbitrary date.
 TIME_RANGE_SQL = """tsrange(DATE '2000-01-01' + start, DATE '2000-01-01' + "end")"""
@@ -30,7 +30,7 @@ class TimetableSlot(TenantModel):
 
     __tablename__ = "timetable_slots"
     __table_args__ = (
-        create_subject_foreign_key(),
+        *create_subject_reference(),
         CheckConstraint("weekday BETWEEN 1 AND 7", name="weekday_range"),
         CheckConstraint('"end" > start', name="end_after_start"),
         _create_overlap_constraint("class_id", "This class already has a lesson at this time."),
