@@ -14,8 +14,8 @@ from chalkline.infra.migrations import upgrade_database
 from dev.server.settings import create_dev_settings, get_database_url
 
 
-def prepare_database(database_url: str) -> None:
-    """Create the database of `database_url` if it is missing, then migrate it."""
+def prepare_database(database_url: str, revision: str = "head") -> None:
+    """Create the database of `database_url` if it is missing, then migrate it to `revision`."""
     name = make_url(database_url).database or ""
     with _connect_to_server() as connection:
         if not connection.execute("SELECT 1 FROM pg_database WHERE datname = %s", [name]).rowcount:
@@ -23,17 +23,17 @@ def prepare_database(database_url: str) -> None:
             statement = sql.SQL("CREATE DATABASE {} TEMPLATE template0 ENCODING 'UTF8'")
             connection.execute(statement.format(sql.Identifier(name)))
     with create_app(create_dev_settings(database_url)).app_context():
-        upgrade_database()
+        upgrade_database(revision)
         get_engine().dispose()
 
 
 @contextmanager
-def create_temporary_database() -> Iterator[str]:
-    """Yield the URL of a new migrated database, and drop the database on exit."""
+def create_temporary_database(revision: str = "head") -> Iterator[str]:
+    """Yield the URL of a new database at `revision`, and drop the database on exit."""
     name = f"chalkline_temporary_{uuid4().hex[:12]}"
     url = make_url(get_database_url()).set(database=name).render_as_string(hide_password=False)
     try:
-        prepare_database(url)
+        prepare_database(url, revision)
         yield url
     finally:
         drop_database(url)

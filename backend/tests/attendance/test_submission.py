@@ -75,6 +75,25 @@ def test_student_who_joined_meanwhile_is_not_assumed_present(officer_client, sch
     assert list_statuses(officer_client, school_class.id) == {"Adam Reed": "present"}
 
 
+def test_teachers_queued_sheet_records_a_student_who_has_since_moved(
+    teacher_client, admin_client, school, school_class, rider
+):
+    body = {"studentIds": [str(rider.id)], "classId": str(create_class(school, name="6A").id)}
+    admin_client.post("/api/v1/students/move", json=body)
+
+    submit_sheet(teacher_client, school_class.id, {rider: "absent"})
+
+    assert list_statuses(teacher_client, school_class.id) == {"Adam Reed": "absent"}
+
+
+def test_teacher_cannot_record_a_student_of_another_class(teacher_client, school, school_class):
+    student = create_student(create_class(school, name="6A"))
+
+    response = submit_sheet(teacher_client, school_class.id, {student: "absent"})
+
+    assert response.json["fields"] == {"records": "This register lists a student of another class."}
+
+
 def test_other_schools_student_is_refused(officer_client):
     student = create_student(create_class(create_school()))
 

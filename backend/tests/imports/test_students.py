@@ -40,6 +40,17 @@ def test_id_matches_a_student_whose_class_is_not_in_the_file(admin_client, rider
     assert (response.json["counts"]["updated"], list_student_names()) == (1, ["Adam Reed"])
 
 
+def test_moved_student_keeps_the_previous_class_through_a_second_import(
+    admin_client, school_class, rider
+):
+    update_record(rider, external_id="00417")
+
+    for name in ["Adam Reed", "Adam Reid"]:
+        send_file(admin_client, f"id,name,class\n00417,{name},6A\n")
+
+    assert reload_record(rider).previous_class_id == school_class.id
+
+
 def test_name_and_class_match_a_student_and_empty_cells_clear_nothing(admin_client, rider, stop):
     send_file(admin_client, "id,name,class,route,stop\n7,adam reed,5b,,\n")
 

@@ -6,8 +6,17 @@ import pytest
 import time_machine
 
 from chalkline.common.current_user import Role
+from chalkline.modules.trips.models import TripStatus
+from tests.support.clients import create_user_client
 from tests.support.factories import create_user
-from tests.trips.support import create_trip, get_past_time, get_roster, post_action, post_event
+from tests.trips.support import (
+    create_trip,
+    get_past_time,
+    get_roster,
+    list_event_kinds,
+    post_action,
+    post_event,
+)
 
 
 @pytest.fixture(autouse=True)
@@ -17,10 +26,11 @@ def freeze_clock():
 
 
 @pytest.fixture(autouse=True)
-def replace_driver(freeze_clock, admin_client, school, route):
+def cover_client(freeze_clock, app, admin_client, school, route):
     cover_driver = create_user(school, Role.DRIVER)
     body = {"name": route.name, "driverId": str(cover_driver.id)}
     admin_client.put(f"/api/v1/routes/{route.id}", json=body)
+    return create_user_client(app, cover_driver)
 
 
 def post_queued_start(client, trip):
@@ -31,6 +41,38 @@ def test_marks_of_a_trip_started_before_the_change_are_accepted(driver_client, p
     post_queued_start(driver_client, planned_trip)
 
     assert post_event(driver_client, planned_trip, rider, "boarded").status_code == 200
+
+
+def test_queued_marks_reach_a_trip_that_the_cover_driver_has_started(
+    driver_client, cover_client, planned_trip, rider
+):
+    post_action(cover_client, planned_trip, "start")
+
+    post_queued_start(driver_client, planned_trip)
+    post_event(driver_client, planned_trip, rider, "boarded")
+
+    assert list_event_kinds(cover_client, planned_trip) == ["boarded"]
+
+
+def test_queued_start_leaves_the_cover_driver_as_the_starter(
+    driver_client, cover_client, planned_trip
+):
+    started_trip = post_action(cover_client, planned_trip, "start").json["trip"]
+
+    assert post_queued_start(driver_client, planned_trip).json["trip"] == started_trip
+
+
+def test_queued_start_of_a_trip_that_another_driver_ran_before_the_change_returns_404(
+    driver_client, school, route
+):
+    trip = create_trip(
+        route,
+        status=TripStatus.ACTIVE,
+        started_at=get_past_time(hours=1),
+        started_by=create_user(school, Role.DRIVER).id,
+    )
+
+    assert post_queued_start(driver_client, trip).status_code == 404
 
 
 def test_start_after_the_change_returns_404(driver_client, planned_trip):

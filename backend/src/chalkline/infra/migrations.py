@@ -12,5 +12,5 @@ def create_alembic_config() -> Config:
     return Config(toml_file=PYPROJECT_PATH)
 
 
-def upgrade_database() -> None:
-    command.upgrade(create_alembic_config(), "head")
+def upgrade_database(revision: str = "head") -> None:
+    command.upgrade(create_alembic_config(), revision)

@@ -1,10 +1,11 @@
 """Submits, reopens and amends sheets."""
 
+from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date, datetime
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import Row, select
 from sqlalchemy.dialects.postgresql import insert
 
 from chalkline.common.clock import convert_to_school_time
@@ -21,7 +22,10 @@ from chalkline.modules.attendance.models import (
 )
 from chalkline.modules.attendance.schemas import SubmitAttendanceRequest
 from chalkline.modules.students.models import Student
+from chalkline.modules.users.access import OFFICE_ROLES
 from chalkline.modules.users.models import User
+
+StudentRow = Row[UUID, str, UUID, UUID | None]
 
 INSERT_RECORD = insert(AttendanceRecord)
 UPSERT_RECORD = INSERT_RECORD.on_conflict_do_update(
@@ -66,7 +70,16 @@ def submit_sheet(
         for record in session.scalars(select(AttendanceRecord).filter_by(sheet_id=sheet.id))
     }
     _validate_sheet_is_open(sheet, user, request.taken_at)
-    _validate_students(sheet, statuses, request)
+    students = _load_students(request)
+    if not user.has_role(*OFFICE_ROLES):
+        new_students = [student for student in students if student.id not in previous_records]
+        _validate_class_membership(sheet, new_students)
+    late_students = [
+        (student.full_name, student.class_id)
+        for student in students
+        if statuses[student.id] is AttendanceStatus.LATE
+    ]
+    validate_late_students(late_students, sheet.date, request.taken_at)
     if sheet.status is SheetStatus.REOPENED and not statuses.keys() <= previous_records.keys():
         raise FieldError("records", "A reopened register keeps the students it was taken with.")
 
@@ -123,26 +136,19 @@ def _validate_sheet_is_open(sheet: AttendanceSheet, user: CurrentUser, taken_at:
         raise ValidationError("A register can only be taken on its own day.", code="wrong_date")
 
 
-def _validate_students(
-    sheet: AttendanceSheet, statuses: dict[UUID, AttendanceStatus], request: SubmitAttendanceRequest
-) -> None:
-    students = (
-        get_session()
-        .execute(
-            select(Student.id, Student.full_name, Student.class_id).where(
-                build_any_condition(Student.id, statuses)
-            )
-        )
-        .all()
-    )
+def _load_students(request: SubmitAttendanceRequest) -> Sequence[StudentRow]:
+    statement = select(Student.id, Student.full_name, Student.class_id, Student.previous_class_id)
+    is_listed = build_any_condition(Student.id, (record.student_id for record in request.records))
+    students = get_session().execute(statement.where(is_listed)).all()
     if len(students) != len(request.records):
         raise FieldError("records", "records must name students of this school, each once.")
-    late_students = [
-        (full_name, class_id)
-        for student_id, full_name, class_id in students
-        if statuses[student_id] is AttendanceStatus.LATE
-    ]
-    validate_late_students(late_students, sheet.date, request.taken_at)
+    return students
+
+
+def _validate_class_membership(sheet: AttendanceSheet, students: Sequence[StudentRow]) -> None:
+    for student in students:
+        if sheet.class_id not in {student.class_id, student.previous_class_id}:
+            raise FieldError("records", "This register lists a student of another class.")
 
 
 def _replaces_record(

@@ -56,6 +56,7 @@ class StudentValues:
     id: UUID
     full_name: str
     class_id: UUID
+    previous_class_id: UUID | None = None
     external_id: str | None = None
     route_id: UUID | None = None
     stop_id: UUID | None = None
@@ -172,10 +173,12 @@ class StudentImporter:
 def _merge_values(match: StudentValues | None, request: StudentRequest) -> StudentValues:
     stored = match or StudentValues(uuid4(), request.full_name, request.class_id)
     keeps_route = request.route_id in {None, stored.route_id}
+    keeps_class = request.class_id == stored.class_id
     return StudentValues(
         id=stored.id,
         full_name=request.full_name,
         class_id=request.class_id,
+        previous_class_id=stored.previous_class_id if keeps_class else stored.class_id,
         external_id=request.external_id or stored.external_id,
         route_id=request.route_id or stored.route_id,
         stop_id=request.stop_id or (stored.stop_id if keeps_route else None),

@@ -38,6 +38,8 @@ class Student(TenantModel):
     )
     external_id: Mapped[str | None]
     class_id: Mapped[UUID] = mapped_column(ForeignKey("classes.id"), index=True)
+    # The class before the last move. A sheet that was queued on a phone may still list the student.
+    previous_class_id: Mapped[UUID | None]
     route_id: Mapped[UUID | None] = mapped_column(ForeignKey("routes.id"), index=True)
     stop_id: Mapped[UUID | None]
     transport_note: Mapped[str] = mapped_column(default="")

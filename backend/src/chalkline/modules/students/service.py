@@ -18,7 +18,7 @@ from chalkline.modules.students.schemas import GuardianRequest, MoveStudentsRequ
 def save_student(student: Student, request: StudentRequest) -> None:
     # A withdrawn student may stay in a class that has since been archived.
     if request.class_id != student.class_id:
-        student.class_id = get_assignable_class(request.class_id).id
+        _assign_class(student, get_assignable_class(request.class_id))
     stop_ids_by_route = load_stop_ids_by_route(Route.id == request.route_id)
     validate_transport(request.route_id, request.stop_id, stop_ids_by_route)
 
@@ -46,7 +46,13 @@ def set_student_status(student: Student, *, is_active: bool) -> None:
 def move_students(request: MoveStudentsRequest) -> None:
     school_class = get_assignable_class(request.class_id)
     for student in get_assignable_students(request.student_ids, field="studentIds"):
-        student.class_id = school_class.id
+        if student.class_id != school_class.id:
+            _assign_class(student, school_class)
+
+
+def _assign_class(student: Student, school_class: SchoolClass) -> None:
+    student.previous_class_id = student.class_id
+    student.class_id = school_class.id
 
 
 def _replace_guardians(student: Student, requests: list[GuardianRequest]) -> None:

@@ -9,7 +9,7 @@ from chalkline.common.current_user import CurrentUser, Role
 from chalkline.common.errors import ForbiddenError, NotFoundError
 from chalkline.infra.database import get_session
 from chalkline.modules.bus_routes.models import Route
-from chalkline.modules.trips.models import Trip, TripStatus
+from chalkline.modules.trips.models import Trip
 
 SELECT_TRIP = (
     select(Trip)
@@ -20,13 +20,16 @@ SELECT_TRIP = (
 LOCK_TRIP = SELECT_TRIP.with_for_update(of=Trip, key_share=True)
 # `is_trip_driver` as a condition on `Trip` joined to `Route`, for the driver `user_id`.
 IS_TRIP_DRIVER = or_(
-    Route.driver_id == bindparam("user_id"), Trip.started_by == bindparam("user_id")
+    Route.driver_id == bindparam("user_id"),
+    Trip.started_by == bindparam("user_id"),
+    Trip.also_started_by == bindparam("user_id"),
 )
 
 
 def is_trip_driver(user: CurrentUser, trip: Trip) -> bool:
     """Return whether `user` drives the route of `trip` or started `trip`."""
-    return user.has_role(Role.DRIVER) and user.id in {trip.route.driver_id, trip.started_by}
+    driver_ids = {trip.route.driver_id, trip.started_by, trip.also_started_by}
+    return user.has_role(Role.DRIVER) and user.id in driver_ids
 
 
 def assert_trip_driver(user: CurrentUser, trip: Trip, *, action: str) -> None:
@@ -57,9 +60,9 @@ def lock_startable_trip(driver: CurrentUser, trip_id: UUID, *, started_at: datet
 def _is_start_before_driver_change(driver: CurrentUser, trip: Trip, started_at: datetime) -> bool:
     changed_at = trip.route.driver_changed_at
     return (
-        trip.status is TripStatus.PLANNED
-        and trip.route.previous_driver_id == driver.id
+        trip.route.previous_driver_id == driver.id
         and changed_at is not None
+        and (trip.started_at is None or trip.started_at >= changed_at)
         and started_at < changed_at
         and convert_to_school_time(started_at, driver.time_zone).date() == trip.date
     )

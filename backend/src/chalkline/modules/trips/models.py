@@ -44,6 +44,8 @@ class Trip(TenantModel):
     status: Mapped[TripStatus] = mapped_column(default=TripStatus.PLANNED)
     started_at: Mapped[dt.datetime | None]
     started_by: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
+    # The route's previous driver, if their queued Start arrived after that of `started_by`.
+    also_started_by: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
     ended_at: Mapped[dt.datetime | None]
     ended_by: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
     is_location_enabled: Mapped[bool] = mapped_column(default=True, server_default="true")

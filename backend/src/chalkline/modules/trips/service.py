@@ -8,7 +8,7 @@ from chalkline.common.clock import convert_to_school_time, get_current_time, get
 from chalkline.common.current_user import CurrentUser
 from chalkline.common.errors import ValidationError
 from chalkline.infra.database import get_session
-from chalkline.modules.trips.access import assert_trip_driver
+from chalkline.modules.trips.access import assert_trip_driver, is_trip_driver
 from chalkline.modules.trips.models import Rider, Trip, TripStatus
 from chalkline.modules.trips.roster import SELECT_UNLISTED_STUDENTS, list_riders_by_state
 from chalkline.modules.trips.schemas import StartTripRequest
@@ -33,8 +33,13 @@ class BoardedStudentsError(ValidationError):
 
 
 def start_trip(trip: Trip, driver: CurrentUser, request: StartTripRequest) -> None:
-    """Start `trip` and fix its riders. Does nothing if `trip` was already started."""
+    """Start `trip` and fix its riders.
+
+    If `trip` was already started, only give `driver` the access that their queued marks need.
+    """
     if trip.status is not TripStatus.PLANNED:
+        if not is_trip_driver(driver, trip):
+            trip.also_started_by = driver.id
         return
     if trip.date > get_school_date(driver.time_zone):
         raise ValidationError("This trip is for a later day.", code="trip_in_future")
