@@ -23,7 +23,7 @@ export interface LocalFile {
   sizeBytes: number;
 }
 
-/** Reads local files, and keeps the files of queued writes where the OS cannot clear them. */
+/** Reads local files, and keeps those of unsent writes and messages where the OS cannot clear them. */
 export interface FileStore {
   /** Returns a multipart body whose `file` part is `file`. */
   createFormData(file: LocalFile): Promise<FormData>;

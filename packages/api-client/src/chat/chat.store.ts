@@ -4,6 +4,7 @@ import type { LocalAttachment } from '../attachments/attachment';
 import { getApiConfig } from '../config';
 import type { VoiceMetadata } from '../generated';
 import { readJson } from '../storage';
+import { deleteStoredFiles, resolveStoredFiles } from './outgoing-files';
 
 export interface Draft {
   text: string;
@@ -39,7 +40,11 @@ export async function restoreChatStore(userId: string): Promise<() => void> {
     (await readJson<ChatState>(storage, storageKey)) ?? useChatStore.getInitialState();
   useChatStore.setState({
     drafts,
-    outbox: outbox.map((message) => ({ ...message, status: 'failed' })),
+    outbox: outbox.map((message) => ({
+      ...message,
+      attachments: resolveStoredFiles(message),
+      status: 'failed',
+    })),
   });
   const unsubscribe = useChatStore.subscribe((state) => {
     storage
@@ -79,10 +84,11 @@ export function updateOutgoingMessage(clientId: string, changes: Partial<Outgoin
 
 export function removeOutgoingMessages(messages: readonly { clientId: string }[]): void {
   const { outbox } = useChatStore.getState();
-  const remainingMessages = outbox.filter(
-    (item) => !messages.some(({ clientId }) => clientId === item.clientId),
+  const removedMessages = outbox.filter((item) =>
+    messages.some(({ clientId }) => clientId === item.clientId),
   );
-  if (remainingMessages.length < outbox.length) {
-    useChatStore.setState({ outbox: remainingMessages });
+  if (removedMessages.length > 0) {
+    useChatStore.setState({ outbox: outbox.filter((item) => !removedMessages.includes(item)) });
+    removedMessages.forEach(deleteStoredFiles);
   }
 }

@@ -16,6 +16,7 @@ import {
   type OutgoingMessage,
 } from './chat.store';
 import { receiveMessage } from './messages.queries';
+import { resolveStoredFiles, storeFiles } from './outgoing-files';
 
 export const MAX_MESSAGE_LENGTH = 4000;
 
@@ -63,12 +64,12 @@ function addToOutbox(conversationId: string, content: Draft, voice: VoiceMetadat
     status: 'sending',
   };
   useChatStore.setState(({ outbox }) => ({ outbox: [...outbox, message] }));
-  scheduleDelivery(message);
+  scheduleDelivery(message, storeFiles(message));
 }
 
-function scheduleDelivery(message: OutgoingMessage): void {
-  const previousDelivery = lastDeliveries.get(message.conversationId) ?? Promise.resolve();
-  const delivery = previousDelivery.then(() => deliverMessage(message));
+function scheduleDelivery(message: OutgoingMessage, fileStorage?: Promise<void>): void {
+  const previousDelivery = lastDeliveries.get(message.conversationId);
+  const delivery = Promise.all([previousDelivery, fileStorage]).then(() => deliverMessage(message));
   lastDeliveries.set(message.conversationId, delivery);
 }
 
@@ -80,7 +81,7 @@ async function deliverMessage(message: OutgoingMessage): Promise<void> {
     return;
   }
   try {
-    for (const attachment of message.attachments) {
+    for (const attachment of resolveStoredFiles(message)) {
       await uploadAttachment(attachment);
     }
     const attachments = createAttachmentReferences(message.attachments);

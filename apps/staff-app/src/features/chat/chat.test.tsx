@@ -268,6 +268,32 @@ describe('sending', () => {
     expect(screen.getByLabelText('Message')).toHaveDisplayValue('On my way');
   });
 
+  async function sendFailingFile() {
+    const { files } = await renderConversation();
+    mockServer.respond('PUT /attachments/*', {});
+    files.selectFiles({ name: 'Form.pdf', mime: 'application/pdf' });
+    await pressButton('Attach photos or files');
+    await pressButton('Files');
+    await pressButton('Send');
+    await screen.findByText('Not sent. Check your connection.');
+    return files;
+  }
+
+  test('a failed message keeps a copy of its file outside the cache', async () => {
+    const files = await sendFailingFile();
+
+    expect(files.storedUris.size).toBe(1);
+  });
+
+  test('delivery deletes the copy of a message’s file', async () => {
+    const files = await sendFailingFile();
+    acceptMessages();
+
+    await pressButton('Retry');
+
+    await waitFor(() => expect(files.storedUris.size).toBe(0));
+  });
+
   test('a closed conversation has no composer', async () => {
     await renderConversation(createMessages(1), { title: 'Mei Lin', canSend: false });
 
