@@ -1,75 +1,66 @@
-import { useSubmitWrite } from '@chalkline/api-client';
+import { useIsOffline, useSubmitWrite, type WriteResult } from '@chalkline/api-client';
 import {
   addGroupMembersWrite,
   createGroupWrite,
   useConversation,
 } from '@chalkline/api-client/chat';
-import { Button, TextField } from '@chalkline/ui';
+import { Button, useToast } from '@chalkline/ui';
 import { useNavigation } from '@react-navigation/native';
-import { useRef, useState, type ReactNode } from 'react';
-import type { TextInput } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
 
+import { createSubmitHandler } from '../../../components/forms/create-submit-handler';
+import { FormError } from '../../../components/forms/FormError';
+import { FormTextField } from '../../../components/forms/FormTextField';
 import { useDeferredExit } from '../../../components/forms/use-deferred-exit';
 import { useDiscardGuard } from '../../../components/forms/use-discard-guard';
 import { RecordLoader } from '../../../components/RecordLoader';
 import { Screen } from '../../../components/Screen';
-import { useWriteAction } from '../../../components/use-write-action';
+import { getResultMessage, useWriteAction } from '../../../components/use-write-action';
 import { formatCount } from '../../../formatting/counts';
 import { useScreenParams } from '../../../navigation/screen-definition';
 import { useOpenCreatedRecord } from '../../../navigation/use-open-created-record';
 import { MemberPicker } from './MemberPicker';
-import { GROUP_NAME_PROPS, MISSING_NAME_MESSAGE } from './name-field';
+import { GROUP_NAME_PROPS } from './name-field';
 
 export function NewGroupScreen(): ReactNode {
-  const [name, setName] = useState('');
+  const showToast = useToast();
+  const isOffline = useIsOffline();
+  const form = useForm({ defaultValues: { name: '' } });
   const [memberIds, setMemberIds] = useState<string[]>([]);
-  const [isSubmitted, setIsSubmitted] = useState(false);
-  const nameInputRef = useRef<TextInput>(null);
   const createGroup = useSubmitWrite(createGroupWrite);
-  const { runAction, buttonProps } = useWriteAction<{ id: string }>();
-  const hasName = name.trim() !== '';
-  const { isExiting, requestExit } = useDeferredExit(useOpenCreatedRecord('Conversation'));
-
-  useDiscardGuard((hasName || memberIds.length > 0) && !isExiting);
-
-  function submitGroup(): void {
-    setIsSubmitted(true);
-    if (!hasName) {
-      nameInputRef.current?.focus();
-      return;
-    }
+  const openGroup = useOpenCreatedRecord('Conversation');
+  const { isExiting, requestExit } = useDeferredExit((result: WriteResult<{ id: string }>) => {
+    showToast(getResultMessage(result, 'Group created'));
+    openGroup(result);
+  });
+  const submitForm = createSubmitHandler(form, async ({ name }) => {
     const summary = { title: `New group: ${name}`, detail: formatSelection(memberIds) };
-    runAction({
-      submitWrite: () => createGroup({ body: { name, memberIds } }, summary),
-      onFinish: requestExit,
-    });
-  }
+    requestExit(await createGroup({ body: { name, memberIds } }, summary));
+  });
+
+  useDiscardGuard((form.formState.isDirty || memberIds.length > 0) && !isExiting);
 
   return (
     <Screen
       title="New group"
       subtitle={formatSelection(memberIds)}
       footer={
-        <Button
-          label="Create group"
-          isLoading={buttonProps.isLoading}
-          isDisabled={buttonProps.isDisabled || memberIds.length === 0}
-          onPress={submitGroup}
-        />
+        <>
+          <FormError control={form.control} />
+          <Button
+            label="Create group"
+            isLoading={form.formState.isSubmitting}
+            isDisabled={isOffline || isExiting || memberIds.length === 0}
+            onPress={submitForm}
+          />
+        </>
       }
     >
       <MemberPicker
         selectedIds={memberIds}
         onChange={setMemberIds}
-        header={
-          <TextField
-            {...GROUP_NAME_PROPS}
-            ref={nameInputRef}
-            value={name}
-            onChangeText={setName}
-            errorMessage={isSubmitted && !hasName ? MISSING_NAME_MESSAGE : undefined}
-          />
-        }
+        header={<FormTextField {...GROUP_NAME_PROPS} control={form.control} name="name" />}
       />
     </Screen>
   );

@@ -5,10 +5,9 @@ import { useForm } from 'react-hook-form';
 
 import { FormScreen } from '../../../components/forms/FormScreen';
 import { FormTextField } from '../../../components/forms/FormTextField';
-import { requireText } from '../../../components/forms/text-rules';
 import { RecordLoader } from '../../../components/RecordLoader';
 import { useScreenParams } from '../../../navigation/screen-definition';
-import { GROUP_NAME_PROPS, MISSING_NAME_MESSAGE } from './name-field';
+import { GROUP_NAME_PROPS } from './name-field';
 
 export function RenameGroupScreen(): ReactNode {
   const query = useConversation(useScreenParams<'RenameGroup'>().id);
@@ -35,13 +34,7 @@ function NameForm({ group }: { group: ConversationResponse }): ReactNode {
         )
       }
     >
-      <FormTextField
-        {...GROUP_NAME_PROPS}
-        control={form.control}
-        name="name"
-        rules={requireText(MISSING_NAME_MESSAGE)}
-        autoFocus
-      />
+      <FormTextField {...GROUP_NAME_PROPS} control={form.control} name="name" autoFocus />
     </FormScreen>
   );
 }

@@ -24,6 +24,22 @@ test('a new group needs a name', async () => {
   expect(await screen.findByText('Give the group a name.')).toBeOnTheScreen();
 });
 
+test('a refused group shows the reason in the form and keeps its name', async () => {
+  const fields = { memberIds: 'One of these people is no longer available.' };
+  mockServer.handle('POST /conversations/group', () => [
+    422,
+    { code: 'invalid', message: '', fields },
+  ]);
+  await renderGroupScreen('NewGroup');
+  await fillField('Group name', 'Trips');
+  await toggleCheckbox(/Tom Berg/);
+
+  await pressButton('Create group');
+
+  expect(await screen.findByText(fields.memberIds)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Group name')).toHaveDisplayValue('Trips');
+});
+
 test('a member who cannot manage the group can only leave it', async () => {
   await renderGroupScreen('GroupDetails', { canManage: false });
 

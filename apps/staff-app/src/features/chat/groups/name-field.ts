@@ -1,7 +1,8 @@
+import { requireText } from '../../../components/forms/text-rules';
+
 export const GROUP_NAME_PROPS = {
   label: 'Group name',
   placeholder: 'Year 5 teachers',
   maxLength: 120,
+  rules: requireText('Give the group a name.'),
 };
-
-export const MISSING_NAME_MESSAGE = 'Give the group a name.';
