@@ -1,11 +1,8 @@
-import { SearchField } from '@chalkline/ui';
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
-import { matchesSearch } from '../formatting/search';
 import { GroupedList, type GroupedListProps } from './GroupedList';
 import { NoMatchesCard } from './NoMatchesCard';
-
-export const MAX_ITEMS_WITHOUT_SEARCH = 7;
+import { useListSearch } from './use-list-search';
 
 interface SearchableListProps<Item> extends GroupedListProps<Item> {
   searchLabel: string;
@@ -21,21 +18,12 @@ export function SearchableList<Item extends { id: string }>({
   emptyState,
   ...listProps
 }: SearchableListProps<Item>): ReactNode {
-  const [search, setSearch] = useState('');
-  const isSearching = search !== '';
-  const loadedCount = query.data?.length ?? 0;
-  const matches = query.data?.filter(
-    (item) => !isSearching || matchesSearch(getSearchText(item), search),
-  );
-  const hasSearch = isSearching || loadedCount > MAX_ITEMS_WITHOUT_SEARCH;
-
-  // A search covers the whole list, so it loads the remaining pages.
-  const fetchNextPage = useEffectEvent(() => 'fetchNextPage' in query && query.fetchNextPage());
-  useEffect(() => {
-    if (isSearching) {
-      fetchNextPage();
-    }
-  }, [isSearching, loadedCount]);
+  const { matches, isSearching, searchField } = useListSearch({
+    items: query.data,
+    label: searchLabel,
+    getSearchText,
+    fetchNextPage: 'fetchNextPage' in query ? query.fetchNextPage : undefined,
+  });
 
   return (
     <GroupedList
@@ -43,12 +31,10 @@ export function SearchableList<Item extends { id: string }>({
       query={{ ...query, data: matches }}
       emptyState={isSearching ? <NoMatchesCard /> : emptyState}
       header={
-        (header || hasSearch) && (
+        (header || searchField) && (
           <>
             {header}
-            {hasSearch && (
-              <SearchField label={searchLabel} value={search} onChangeText={setSearch} />
-            )}
+            {searchField}
           </>
         )
       }

@@ -14,7 +14,7 @@ import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
 import { useState, type ReactElement, type ReactNode } from 'react';
 
 import { matchesSearch } from '../formatting/search';
-import { MAX_ITEMS_WITHOUT_SEARCH } from './SearchableList';
+import { MAX_ITEMS_WITHOUT_SEARCH } from './use-list-search';
 
 export interface SelectOption extends Option<string> {
   detail?: string;

@@ -15,7 +15,7 @@ import { NoClassesCard } from '../NoClassesCard';
 import { NoMatchesCard } from '../NoMatchesCard';
 import { PERIOD_OPTIONS, type Period } from '../periods';
 import { Screen } from '../Screen';
-import { MAX_ITEMS_WITHOUT_SEARCH } from '../SearchableList';
+import { MAX_ITEMS_WITHOUT_SEARCH } from '../use-list-search';
 import { useTeachingClasses } from './coursework';
 import type { CourseworkFilter } from './use-coursework-filter';
 

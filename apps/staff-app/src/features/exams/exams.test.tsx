@@ -2,7 +2,7 @@ import { expect, test } from '@jest/globals';
 import { act, screen } from '@testing-library/react-native';
 
 import { COURSEWORK, openTeacherScreen } from '../../../test/coursework-fixtures';
-import { fillField, pressButton, pressRadio } from '../../../test/interactions';
+import { fillField, pressButton, pressRadio, pressTab } from '../../../test/interactions';
 import { mockServer, openScreen, renderSignedInApp } from '../../../test/render-app';
 import { createPage } from '../../../test/school-fixtures';
 import { listPresetScores } from './results/grading';
@@ -33,12 +33,13 @@ function createStudent(fullName: string, status: string) {
   return { id: fullName, fullName, attempt: { id: `attempt-${fullName}`, status, answers } };
 }
 
-function openExam() {
-  const students = [
-    createStudent('Adam', 'pending'),
-    createStudent('Lina', 'in_progress'),
-    createStudent('Zoe', 'pending'),
-  ];
+const STUDENTS = [
+  createStudent('Adam', 'pending'),
+  createStudent('Lina', 'in_progress'),
+  createStudent('Zoe', 'pending'),
+];
+
+function openExam(students = STUDENTS) {
   mockServer.respond('GET /exams/exam-1', EXAM);
   mockServer.respond('GET /exams/exam-1/results', {
     students,
@@ -55,6 +56,15 @@ async function saveNewExam() {
   await screen.findByText('Exam saved');
   return mockServer.listRequests('POST /exams')[0].body;
 }
+
+test('the results of a large class can be searched', async () => {
+  await openExam(['Émile', ...'ABCDEFG'].map((name) => createStudent(name, 'pending')));
+  await pressTab('Students');
+
+  await fillField('Search students', 'emile');
+
+  expect(screen.getByRole('button', { name: /To grade/ })).toHaveTextContent(/Émile/);
+});
 
 test('the editor saves questions in their new order', async () => {
   await openTeacherScreen('ExamEditor', { classId: 'class-1' });

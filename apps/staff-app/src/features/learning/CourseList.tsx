@@ -5,23 +5,33 @@ import { useNavigation } from '@react-navigation/native';
 import { BookOpenTextIcon } from 'phosphor-react-native/src/icons/BookOpenText';
 import { SealCheckIcon } from 'phosphor-react-native/src/icons/SealCheck';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ListContent } from '../../components/ListContent';
+import { NoMatchesCard } from '../../components/NoMatchesCard';
 import { QueryPlaceholder } from '../../components/QueryPlaceholder';
+import { useListSearch } from '../../components/use-list-search';
 import { formatCount } from '../../formatting/counts';
 import { calculateProgress, formatCourseProgress, hasStartedCourse } from './course-progress';
 import { NoCoursesCard } from './NoCoursesCard';
 
 export function CourseList(): ReactNode {
   const query = useCourses();
+  const { matches, isSearching, searchField } = useListSearch({
+    items: query.data,
+    label: 'Search courses',
+    getSearchText: ({ title, description }) => `${title} ${description}`,
+    fetchNextPage: query.fetchNextPage,
+  });
+  const emptyState = isSearching ? <NoMatchesCard /> : <NoCoursesCard />;
   return (
     <ListContent
-      data={query.data}
+      data={matches}
+      ListHeaderComponent={searchField ? <View style={styles.item}>{searchField}</View> : null}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <CourseCard course={item} />}
       ListEmptyComponent={
-        query.data ? <NoCoursesCard /> : <QueryPlaceholder query={query} subject="the courses" />
+        query.data ? emptyState : <QueryPlaceholder query={query} subject="the courses" />
       }
       onEndReached={query.fetchNextPage}
       onRefresh={query.refetch}

@@ -20,6 +20,8 @@ import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
 import { StudentIcon } from 'phosphor-react-native/src/icons/Student';
 import { useState, type ReactNode } from 'react';
 
+import { NoMatchesCard } from '../../../components/NoMatchesCard';
+import { useListSearch } from '../../../components/use-list-search';
 import { formatCount } from '../../../formatting/counts';
 import { QuestionList } from '../QuestionList';
 import { describeAttempt } from './attempt-status';
@@ -115,6 +117,11 @@ function ResultsSummary({
 
 function StudentResults({ exam, results: { students } }: ResultsProps): ReactNode {
   const navigation = useNavigation();
+  const { matches = [], searchField } = useListSearch({
+    items: students,
+    label: 'Search students',
+    getSearchText: ({ fullName }) => fullName,
+  });
   if (students.length === 0) {
     return (
       <StateCard
@@ -126,23 +133,30 @@ function StudentResults({ exam, results: { students } }: ResultsProps): ReactNod
     );
   }
   return (
-    <ListGroup>
-      {students.map(({ id, fullName, attempt }) => (
-        <ListRow
-          key={id}
-          title={fullName}
-          leading={<Avatar name={fullName} />}
-          onPress={
-            attempt
-              ? () => navigation.navigate('ExamAttempt', { examId: exam.id, studentId: id })
-              : undefined
-          }
-        >
-          <Row>
-            <Pill {...describeAttempt(attempt, exam.totalPoints)} />
-          </Row>
-        </ListRow>
-      ))}
-    </ListGroup>
+    <>
+      {searchField}
+      {matches.length === 0 ? (
+        <NoMatchesCard />
+      ) : (
+        <ListGroup>
+          {matches.map(({ id, fullName, attempt }) => (
+            <ListRow
+              key={id}
+              title={fullName}
+              leading={<Avatar name={fullName} />}
+              onPress={
+                attempt
+                  ? () => navigation.navigate('ExamAttempt', { examId: exam.id, studentId: id })
+                  : undefined
+              }
+            >
+              <Row>
+                <Pill {...describeAttempt(attempt, exam.totalPoints)} />
+              </Row>
+            </ListRow>
+          ))}
+        </ListGroup>
+      )}
+    </>
   );
 }
