@@ -6,16 +6,26 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 const COMPACT_WINDOW_HEIGHT = 700;
 
+interface SchoolSplashProps extends PropsWithChildren {
+  branding: BrandingResponse;
+  isFullScreen?: boolean;
+}
+
 /** A school's logo and name on its splash image. Chalkline's own artwork fills in for either. */
 export function SchoolSplash({
   branding: { name, logoUrl, splashUrl },
+  isFullScreen = false,
   children,
-}: PropsWithChildren<{ branding: BrandingResponse }>): ReactNode {
-  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+}: SchoolSplashProps): ReactNode {
+  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT && !isFullScreen;
   const logoSize = isCompact ? 56 : 92;
 
   return (
-    <Hero align="center" gap="sm" style={isCompact ? styles.compactHero : styles.hero}>
+    <Hero
+      align="center"
+      gap="sm"
+      style={[isCompact ? styles.compactHero : styles.hero, isFullScreen && styles.fullScreenHero]}
+    >
       {splashUrl && (
         <View style={StyleSheet.absoluteFill}>
           <Image
@@ -49,6 +59,7 @@ export function SchoolSplash({
 const styles = StyleSheet.create({
   hero: { minHeight: 264, justifyContent: 'center' },
   compactHero: { paddingVertical: spacing.md },
+  fullScreenHero: { flex: 1, borderRadius: 0 },
   scrim: { backgroundColor: brandColors.imageScrim },
   logo: { borderRadius: radius.tile, backgroundColor: brandColors.onHero },
 });

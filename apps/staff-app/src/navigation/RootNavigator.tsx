@@ -5,6 +5,7 @@ import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useMemo, type ReactNode } from 'react';
 
+import { LaunchSplash } from '../components/LaunchSplash';
 import { SchoolCodeScreen } from '../features/account/SchoolCodeScreen';
 import { SignInScreen } from '../features/account/SignInScreen';
 import { TemporaryPasswordScreen } from '../features/account/TemporaryPasswordScreen';
@@ -43,6 +44,7 @@ export function RootNavigator({ signInFooter }: RootNavigatorProps): ReactNode {
           </Stack>
         </ConfirmationProvider>
       </NavigationContainer>
+      <LaunchSplash />
     </AccountContext>
   );
 }

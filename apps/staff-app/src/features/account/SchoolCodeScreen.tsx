@@ -20,6 +20,7 @@ export function SchoolCodeScreen({ footer }: { footer: ReactNode }): ReactNode {
     <SignInLayout
       title="Find your school"
       message="Enter the code your school gave you."
+      showsAppName={false}
       hero={
         <SchoolSplash branding={APP_BRANDING}>
           <Text color={brandColors.onHero} align="center">

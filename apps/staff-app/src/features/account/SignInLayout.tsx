@@ -9,10 +9,18 @@ interface SignInLayoutProps extends PropsWithChildren {
   hero: ReactNode;
   title: string;
   message: string;
+  /** False if `hero` already shows the app's name. */
+  showsAppName?: boolean;
 }
 
 /** The frame of the steps that lead up to Home. */
-export function SignInLayout({ hero, title, message, children }: SignInLayoutProps): ReactNode {
+export function SignInLayout({
+  hero,
+  title,
+  message,
+  showsAppName = true,
+  children,
+}: SignInLayoutProps): ReactNode {
   return (
     <SafeAreaView style={styles.screen}>
       <ScrollContent>
@@ -26,9 +34,11 @@ export function SignInLayout({ hero, title, message, children }: SignInLayoutPro
           </Stack>
           {children}
         </Stack>
-        <Text variant="rowTitle" hue="primary" align="center">
-          Chalkline
-        </Text>
+        {showsAppName && (
+          <Text variant="rowTitle" hue="primary" align="center">
+            Chalkline
+          </Text>
+        )}
       </ScrollContent>
     </SafeAreaView>
   );
