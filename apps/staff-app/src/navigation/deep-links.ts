@@ -1,6 +1,6 @@
 import { queryClient } from '@chalkline/api-client';
 import { markNoticeRead } from '@chalkline/api-client/notices';
-import { useToast } from '@chalkline/ui';
+import { useConfirmation, useToast } from '@chalkline/ui';
 import { StackActions } from '@react-navigation/native';
 import isEqual from 'fast-deep-equal';
 import { useEffect, useEffectEvent } from 'react';
@@ -34,10 +34,13 @@ export function usePendingLink(): void {
   const { links } = useAdapters();
   const screens = usePermittedScreens();
   const showToast = useToast();
+  const requestConfirmation = useConfirmation();
   const showUnavailable = useUnavailableFallback();
   const pendingTarget = useLinkStore((state) => state.pendingTarget);
 
   const openTarget = useEffectEvent(async ({ deepLink, url, noticeId }: LinkTarget) => {
+    // An open confirmation is about the screen that the link is about to cover.
+    requestConfirmation(null);
     const link = parseDeepLink(deepLink);
     const screen = link && screens.find((definition) => definition.deepLink === link.linkName);
     if (screen) {

@@ -10,10 +10,12 @@ interface Confirmation extends SheetHeading {
   onConfirm(): void;
 }
 
-const ConfirmationContext = createContext<((confirmation: Confirmation) => void) | null>(null);
+type RequestConfirmation = (confirmation: Confirmation | null) => void;
 
-/** Returns a function that asks the user before an action. */
-export function useConfirmation(): (confirmation: Confirmation) => void {
+const ConfirmationContext = createContext<RequestConfirmation | null>(null);
+
+/** Returns a function that asks the user before an action. Null cancels the open question. */
+export function useConfirmation(): RequestConfirmation {
   const requestConfirmation = use(ConfirmationContext);
   if (!requestConfirmation) {
     throw new Error('useConfirmation was called outside ConfirmationProvider.');

@@ -155,6 +155,19 @@ describe('deep links', () => {
     await screen.findByText(REMINDER.text);
     expect(links.browserUrls).toEqual(expectedUrls);
   });
+
+  test('a tap cancels an open confirmation', async () => {
+    const { notifications } = await renderSignedInApp(['teacher']);
+    openScreen('ReminderEditor', {});
+    await fillField('Remind me to', 'Order chalk');
+    await pressButton('Back');
+    await screen.findByText('Discard your changes?');
+
+    act(() => notifications.tapNotification({ deepLink: NOTICE.deepLink }));
+
+    await screen.findByText(REMINDER.text);
+    expect(screen.queryByText('Discard your changes?')).not.toBeOnTheScreen();
+  });
 });
 
 describe('Notification Settings', () => {
