@@ -29,6 +29,10 @@ export class FakeLocation implements LocationAdapter {
     return this.access;
   }
 
+  async requestServices(): Promise<void> {
+    this.access = this.promptResult;
+  }
+
   setFixHandler(handler: FixHandler): void {
     this.fixHandler = handler;
   }

@@ -17,6 +17,8 @@ export interface LocationAdapter {
   getAccess(): Promise<LocationAccess>;
   /** Shows the phone's permission prompt. */
   requestAccess(): Promise<LocationAccess>;
+  /** Asks the user to switch location on for the whole phone. */
+  requestServices(): Promise<void>;
   setFixHandler(handler: FixHandler): void;
   /** Call it in the foreground. Updates continue in the background until `stopUpdates`. */
   startUpdates(): Promise<void>;

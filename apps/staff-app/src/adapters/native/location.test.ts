@@ -1,6 +1,7 @@
 import { beforeEach, expect, jest, test } from '@jest/globals';
 import * as Location from 'expo-location';
 import { defineTask } from 'expo-task-manager';
+import { Linking, Platform } from 'react-native';
 
 import { nativeLocation } from './location';
 
@@ -75,6 +76,16 @@ test.each([
   expect(handleFixes).toHaveBeenCalledWith([
     { lat: 51.5, lng: -2.6, speed: expectedSpeed, timestampMs: 1000 },
   ]);
+});
+
+test('on Android, requestServices opens the phone-wide location settings', async () => {
+  const platform = jest.replaceProperty(Platform, 'OS', 'android');
+  const sendIntent = jest.spyOn(Linking, 'sendIntent').mockResolvedValue();
+
+  await nativeLocation.requestServices();
+
+  platform.restore();
+  expect(sendIntent).toHaveBeenCalledWith('android.settings.LOCATION_SOURCE_SETTINGS');
 });
 
 test('the task ignores a loss of signal', async () => {

@@ -1,6 +1,7 @@
 import type { LocationFix } from '@chalkline/api-client/trips';
 import * as Location from 'expo-location';
 import { defineTask } from 'expo-task-manager';
+import { Linking, Platform } from 'react-native';
 
 import type { FixHandler, LocationAccess, LocationAdapter } from '../location';
 
@@ -46,6 +47,12 @@ export const nativeLocation: LocationAdapter = {
   getAccess: async () => resolveAccess(await Location.getForegroundPermissionsAsync()),
 
   requestAccess: async () => resolveAccess(await Location.requestForegroundPermissionsAsync()),
+
+  // iOS has no link to the phone-wide switch, so the app's own page is the nearest.
+  requestServices: () =>
+    Platform.OS === 'android'
+      ? Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS')
+      : Linking.openSettings(),
 
   setFixHandler(handler) {
     fixHandler = handler;

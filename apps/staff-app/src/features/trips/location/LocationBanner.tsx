@@ -12,7 +12,7 @@ import { LocationSheet } from './LocationSheet';
 const ACCESS_INSTRUCTIONS: Record<LocationAccess, string> = {
   undetermined: 'Tap to share its location.',
   denied: 'Tap to allow location in Settings.',
-  disabled: 'Switch on this phone’s location in Settings.',
+  disabled: 'Tap to switch on this phone’s location in Settings.',
   granted: 'Tap to check location in Settings.',
 };
 
@@ -23,6 +23,14 @@ export function LocationBanner({ trip }: { trip: DriverTrip }): ReactNode {
   const drivenTrip = useDrivenTrip();
   const access = useLocationAccess(!trip.isLocationEnabled);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  function requestAccess(): void {
+    if (access === 'undetermined') {
+      setIsSheetOpen(true);
+    } else {
+      void (access === 'disabled' ? location.requestServices() : openSettings());
+    }
+  }
 
   if (!drivenTrip) {
     return (
@@ -43,7 +51,7 @@ export function LocationBanner({ trip }: { trip: DriverTrip }): ReactNode {
         hue="warning"
         icon={GpsSlashIcon}
         message={`Your school can’t see this bus. ${ACCESS_INSTRUCTIONS[access]}`}
-        onPress={() => (access === 'undetermined' ? setIsSheetOpen(true) : void openSettings())}
+        onPress={requestAccess}
       />
       {isSheetOpen && (
         <LocationSheet

@@ -87,6 +87,15 @@ test('a permission granted in Settings switches location on', async () => {
   expect(await waitForRequestBody(STATUS_ROUTE)).toEqual({ isLocationEnabled: true });
 });
 
+test('with location off for the whole phone, the banner asks to switch it on', async () => {
+  adapters.location.access = 'disabled';
+  await openRoute({ ...ACTIVE_TRIP, isLocationEnabled: false });
+
+  await pressButton(/Tap to switch on this phone’s location/);
+
+  expect(await adapters.location.getAccess()).toBe('granted');
+});
+
 test('updates that fail to start are reported as Location off', async () => {
   jest.spyOn(adapters.location, 'startUpdates').mockRejectedValue(new Error('Unavailable'));
 
