@@ -7,5 +7,5 @@ test('Home with two roles', async ({ preview }) => {
 
 test('Home in a new school', async ({ preview }) => {
   await preview.openSignedIn('empty', 'alex.moreau');
-  await preview.captureScreen('home-new-school', 'Finish setting up your school');
+  await preview.captureScreen('home-new-school', 'Add your staff');
 });

@@ -1,29 +1,22 @@
 import { useSchoolSummary } from '@chalkline/api-client/schools';
-import { IconBlob, ListGroup, ListRow, SectionLabel } from '@chalkline/ui';
-import { useNavigation } from '@react-navigation/native';
+import { SectionLabel } from '@chalkline/ui';
 import type { ReactNode } from 'react';
 
-import { findNextStep, listSetupSteps } from './setup-steps';
+import { joinDetails } from '../../formatting/details';
+import { formatSetupProgress, isSetupComplete, listSetupSteps } from './setup-steps';
+import { SetupStepList } from './SetupStepList';
 
-/** Leads the admin of a new school to the checklist. Renders nothing once the school is set up. */
+/** A new school's remaining steps. Renders nothing once the required ones are done. */
 export function SetupHomeCard(): ReactNode {
-  const navigation = useNavigation();
   const summary = useSchoolSummary().data;
-  const nextStep = summary && findNextStep(listSetupSteps(summary));
-  if (!nextStep) {
+  const steps = summary ? listSetupSteps(summary) : [];
+  if (isSetupComplete(steps)) {
     return null;
   }
   return (
     <>
-      <SectionLabel label="Get started" />
-      <ListGroup>
-        <ListRow
-          title="Finish setting up your school"
-          detail={`Next: ${nextStep.title.toLowerCase()}`}
-          leading={<IconBlob icon={nextStep.icon} hue="primary" />}
-          onPress={() => navigation.navigate('AdminConsole')}
-        />
-      </ListGroup>
+      <SectionLabel label={joinDetails('Get started', formatSetupProgress(steps))} />
+      <SetupStepList steps={steps.filter(({ isDone }) => !isDone)} />
     </>
   );
 }

@@ -8,7 +8,7 @@ import { StudentIcon } from 'phosphor-react-native/src/icons/Student';
 
 import type { ScreenName } from '../../navigation/screen-definition';
 
-interface SetupStep {
+export interface SetupStep {
   title: string;
   detail: string;
   icon: Icon;
@@ -18,9 +18,12 @@ interface SetupStep {
   isOptional?: boolean;
 }
 
-/** Returns the first required step that is not done. */
-export function findNextStep(steps: readonly SetupStep[]): SetupStep | undefined {
-  return steps.find(({ isDone, isOptional }) => !isDone && !isOptional);
+export function isSetupComplete(steps: readonly SetupStep[]): boolean {
+  return steps.every(({ isDone, isOptional }) => isDone || isOptional);
+}
+
+export function formatSetupProgress(steps: readonly SetupStep[]): string {
+  return `${steps.filter(({ isDone }) => isDone).length} of ${steps.length} done`;
 }
 
 export function listSetupSteps(summary: SchoolSummaryResponse): SetupStep[] {
