@@ -6,6 +6,8 @@ export const safetyAlertsDomain: Domain = {
   writes: [resolveSafetyAlertWrite],
 
   subscribeToEvents(socket) {
-    socket.on('alert:update', () => invalidateOperations(['listSafetyAlerts', 'getStudentToday']));
+    socket.on('alert:update', () =>
+      invalidateOperations(['listSafetyAlerts', 'getStudentToday', 'getAttendanceOverview']),
+    );
   },
 };

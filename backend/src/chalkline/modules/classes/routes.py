@@ -2,7 +2,7 @@ from chalkline.common.application import create_blueprint
 from chalkline.common.current_user import Role, get_current_user
 from chalkline.common.pagination import PageQuery
 from chalkline.common.schemas import DeletionResponse
-from chalkline.common.setup_lock import hold_setup_lock
+from chalkline.common.setup_writes import define_setup_write
 from chalkline.modules.auth.access import require_roles
 from chalkline.modules.classes import access, listing, service
 from chalkline.modules.classes.models import SchoolClass
@@ -42,7 +42,7 @@ def get_class(path: ClassPath) -> ClassRosterResponse:
 
 @blueprint.post("/classes", responses={200: ClassRosterResponse})
 @require_roles(Role.ADMIN)
-@hold_setup_lock
+@define_setup_write
 def create_class(body: ClassRequest) -> ClassRosterResponse:
     admin = get_current_user()
     school_class = SchoolClass()
@@ -52,7 +52,7 @@ def create_class(body: ClassRequest) -> ClassRosterResponse:
 
 @blueprint.put("/classes/<uuid:class_id>", responses={200: ClassRosterResponse})
 @require_roles(Role.ADMIN)
-@hold_setup_lock
+@define_setup_write
 def update_class(path: ClassPath, body: ClassRequest) -> ClassRosterResponse:
     admin = get_current_user()
     school_class = access.get_teaching_class(admin, path.class_id)
@@ -62,7 +62,7 @@ def update_class(path: ClassPath, body: ClassRequest) -> ClassRosterResponse:
 
 @blueprint.put("/classes/<uuid:class_id>/status", responses={204: None})
 @require_roles(Role.ADMIN)
-@hold_setup_lock
+@define_setup_write
 def set_class_status(path: ClassPath, body: ClassStatusRequest) -> None:
     """Archive a class without students, which deletes its slots, or restore it."""
     school_class = access.get_teaching_class(get_current_user(), path.class_id)
@@ -74,6 +74,6 @@ def set_class_status(path: ClassPath, body: ClassStatusRequest) -> None:
 
 @blueprint.delete("/classes/<uuid:class_id>", responses={200: DeletionResponse})
 @require_roles(Role.ADMIN)
-@hold_setup_lock
+@define_setup_write
 def delete_class(path: ClassPath) -> DeletionResponse:
     return service.delete_class(access.get_teaching_class(get_current_user(), path.class_id))

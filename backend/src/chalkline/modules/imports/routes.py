@@ -3,7 +3,7 @@ from flask import Response
 from chalkline.common.application import create_blueprint, limit_upload_size
 from chalkline.common.current_user import Role, get_current_user
 from chalkline.common.idempotency import skip_idempotency
-from chalkline.common.setup_lock import hold_setup_lock
+from chalkline.common.setup_writes import define_setup_write
 from chalkline.common.workbooks import XLSX_RESPONSE, send_workbook
 from chalkline.modules.auth.access import require_roles
 from chalkline.modules.imports import service
@@ -34,7 +34,7 @@ def preview_import(path: ImportPath, query: ImportQuery, form: ImportForm) -> Im
 @require_roles(Role.ADMIN)
 @skip_idempotency
 @limit_upload_size(MAX_FILE_BYTES)
-@hold_setup_lock
+@define_setup_write
 def apply_import(path: ImportPath, query: ImportQuery, form: ImportForm) -> ImportResponse:
     """Save every row that is not refused, in one transaction. A repetition changes nothing."""
     return service.import_file(

@@ -5,6 +5,7 @@ from chalkline.common.application import create_blueprint, limit_upload_size
 from chalkline.common.current_user import Role, get_current_user
 from chalkline.common.errors import NotFoundError
 from chalkline.common.idempotency import skip_idempotency
+from chalkline.common.school_events import emit_school_change
 from chalkline.infra.file_storage import get_storage_directory
 from chalkline.modules.attachments.storage import MAX_FILE_BYTES
 from chalkline.modules.auth.access import require_roles
@@ -53,6 +54,7 @@ def download_branding_image(path: BrandingFilePath) -> Response:
 def upload_branding_image(path: BrandingImagePath, form: BrandingImageForm) -> SchoolResponse:
     school = access.get_school(get_current_user().school_id)
     service.replace_branding_image(school, path.kind, form.file.stream)
+    emit_school_change()
     return SchoolResponse.model_validate(school)
 
 
@@ -61,6 +63,7 @@ def upload_branding_image(path: BrandingImagePath, form: BrandingImageForm) -> S
 def update_school(body: UpdateSchoolRequest) -> SchoolResponse:
     school = access.get_school(get_current_user().school_id)
     service.update_school(school, body)
+    emit_school_change()
     return SchoolResponse.model_validate(school)
 
 

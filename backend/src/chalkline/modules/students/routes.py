@@ -1,7 +1,7 @@
 from chalkline.common.application import create_blueprint
 from chalkline.common.current_user import Role, get_current_user
 from chalkline.common.search import SearchQuery
-from chalkline.common.setup_lock import hold_setup_lock
+from chalkline.common.setup_writes import define_setup_write
 from chalkline.modules.auth.access import require_roles
 from chalkline.modules.students import access, listing, service
 from chalkline.modules.students.models import Student
@@ -35,7 +35,7 @@ def get_student(path: StudentPath) -> StudentResponse:
 
 @blueprint.post("/students", responses={200: StudentResponse})
 @require_roles(Role.ADMIN)
-@hold_setup_lock
+@define_setup_write
 def create_student(body: StudentRequest) -> StudentResponse:
     student = Student()
     service.save_student(student, body)
@@ -44,7 +44,7 @@ def create_student(body: StudentRequest) -> StudentResponse:
 
 @blueprint.put("/students/<uuid:student_id>", responses={200: StudentResponse})
 @require_roles(Role.ADMIN)
-@hold_setup_lock
+@define_setup_write
 def update_student(path: StudentPath, body: StudentRequest) -> StudentResponse:
     admin = get_current_user()
     student = access.get_readable_student(admin, path.student_id)
@@ -54,7 +54,7 @@ def update_student(path: StudentPath, body: StudentRequest) -> StudentResponse:
 
 @blueprint.put("/students/<uuid:student_id>/status", responses={204: None})
 @require_roles(Role.ADMIN)
-@hold_setup_lock
+@define_setup_write
 def set_student_status(path: StudentPath, body: StudentStatusRequest) -> None:
     """Withdraw or re-enrol a student."""
     student = access.get_readable_student(get_current_user(), path.student_id)
@@ -63,7 +63,7 @@ def set_student_status(path: StudentPath, body: StudentStatusRequest) -> None:
 
 @blueprint.post("/students/move", responses={204: None})
 @require_roles(Role.ADMIN)
-@hold_setup_lock
+@define_setup_write
 def move_students(body: MoveStudentsRequest) -> None:
     """Move all of the students to one class, or none of them."""
     service.move_students(body)

@@ -1,7 +1,7 @@
 from chalkline.common.application import create_blueprint
 from chalkline.common.current_user import Role
 from chalkline.common.pagination import PageQuery
-from chalkline.common.setup_lock import hold_setup_lock
+from chalkline.common.setup_writes import define_setup_write
 from chalkline.modules.auth.access import require_roles
 from chalkline.modules.subjects import access, listing, service
 from chalkline.modules.subjects.models import Subject
@@ -31,7 +31,7 @@ def create_subject(body: SubjectRequest) -> SubjectResponse:
 
 @blueprint.put("/subjects/<uuid:subject_id>", responses={200: SubjectResponse})
 @require_roles(Role.ADMIN)
-@hold_setup_lock
+@define_setup_write
 def update_subject(path: SubjectPath, body: SubjectRequest) -> SubjectResponse:
     subject = access.get_subject(path.subject_id)
     service.save_subject(subject, body.name)
@@ -40,6 +40,6 @@ def update_subject(path: SubjectPath, body: SubjectRequest) -> SubjectResponse:
 
 @blueprint.delete("/subjects/<uuid:subject_id>", responses={204: None})
 @require_roles(Role.ADMIN)
-@hold_setup_lock
+@define_setup_write
 def delete_subject(path: SubjectPath) -> None:
     service.delete_subject(access.get_subject(path.subject_id))

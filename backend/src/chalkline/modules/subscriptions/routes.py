@@ -1,6 +1,7 @@
 from chalkline.common.application import create_blueprint
 from chalkline.common.current_user import Role, get_current_user
 from chalkline.common.idempotency import skip_idempotency
+from chalkline.common.school_events import emit_school_change
 from chalkline.modules.auth.access import require_roles
 from chalkline.modules.learning.awards import issue_earned_awards
 from chalkline.modules.schools.access import get_school
@@ -24,4 +25,5 @@ def submit_receipt(body: SubmitReceiptRequest) -> SubscriptionResponse:
     school = get_school(get_current_user().school_id)
     school.plan = get_receipt_verifier().verify_receipt(body.receipt, school.id)
     issue_earned_awards(school.plan)
+    emit_school_change()
     return SubscriptionResponse(plan=school.plan)

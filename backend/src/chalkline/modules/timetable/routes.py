@@ -3,7 +3,7 @@ from uuid import uuid4
 from chalkline.common.application import create_blueprint
 from chalkline.common.current_user import Role, get_current_user
 from chalkline.common.pagination import PageQuery
-from chalkline.common.setup_lock import hold_setup_lock
+from chalkline.common.setup_writes import define_setup_write
 from chalkline.modules.auth.access import require_roles, require_staff
 from chalkline.modules.schools.access import get_school
 from chalkline.modules.timetable import access, listing, service
@@ -46,21 +46,21 @@ def get_slot(path: SlotPath) -> SlotResponse:
 
 @blueprint.post("/timetable/slots", responses={200: SlotResponse})
 @require_roles(Role.ADMIN)
-@hold_setup_lock
+@define_setup_write
 def create_slot(body: SlotRequest) -> SlotResponse:
     return service.save_slot(TimetableSlot(id=uuid4()), get_current_user(), body)
 
 
 @blueprint.put("/timetable/slots/<uuid:slot_id>", responses={200: SlotResponse})
 @require_roles(Role.ADMIN)
-@hold_setup_lock
+@define_setup_write
 def update_slot(path: SlotPath, body: SlotRequest) -> SlotResponse:
     return service.save_slot(access.get_slot(path.slot_id), get_current_user(), body)
 
 
 @blueprint.delete("/timetable/slots/<uuid:slot_id>", responses={204: None})
 @require_roles(Role.ADMIN)
-@hold_setup_lock
+@define_setup_write
 def delete_slot(path: SlotPath) -> None:
     service.delete_slot(access.get_slot(path.slot_id))
 

@@ -3,7 +3,7 @@ from chalkline.common.current_user import Role, get_current_user
 from chalkline.common.errors import ValidationError
 from chalkline.common.idempotency import skip_idempotency
 from chalkline.common.pagination import PageQuery
-from chalkline.common.setup_lock import hold_setup_lock
+from chalkline.common.setup_writes import define_setup_write
 from chalkline.modules.auth import service as auth_service
 from chalkline.modules.auth.access import require_roles, require_staff
 from chalkline.modules.users import access, listing, service
@@ -51,7 +51,7 @@ def create_user(body: CreateUserRequest) -> CredentialsResponse:
 
 @blueprint.put("/users/<uuid:user_id>", responses={200: UserResponse})
 @require_roles(Role.ADMIN)
-@hold_setup_lock
+@define_setup_write
 def update_user(path: UserPath, body: UpdateUserRequest) -> UserResponse:
     """Update a user. A role change closes their sockets, which reconnect with the new roles."""
     user = access.get_user(path.user_id)
@@ -64,7 +64,7 @@ def update_user(path: UserPath, body: UpdateUserRequest) -> UserResponse:
 
 @blueprint.put("/users/<uuid:user_id>/status", responses={204: None})
 @require_roles(Role.ADMIN)
-@hold_setup_lock
+@define_setup_write
 def set_user_status(path: UserPath, body: UserStatusRequest) -> None:
     """Deactivate a user, which signs them out everywhere, or reactivate them."""
     user = access.get_user(path.user_id)

@@ -1,0 +1,3 @@
+from chalkline.common.school_events import SchoolChangedEvent
+
+SERVER_EVENTS = {"school:changed": SchoolChangedEvent}
