@@ -12,7 +12,7 @@ interface HomeListCardProps<Item> {
   /** A plural noun that completes "Couldn’t load …" and "See all …". */
   subject: string;
   renderRow(item: Item): ReactNode;
-  onSeeAll(): void;
+  onSeeAll?(): void;
 }
 
 /** The first rows of a list on Home. Renders nothing for an empty list. */
@@ -41,7 +41,9 @@ export function HomeListCard<Item extends { id: string }>({
         {items.slice(0, MAX_ROW_COUNT).map((item) => (
           <Fragment key={item.id}>{renderRow(item)}</Fragment>
         ))}
-        <Button label={`See all ${subject}`} variant="text" size="small" onPress={onSeeAll} />
+        {onSeeAll && (
+          <Button label={`See all ${subject}`} variant="text" size="small" onPress={onSeeAll} />
+        )}
       </ListGroup>
     </>
   );

@@ -5,12 +5,12 @@ import {
   useAttendanceOverview,
   type AttendanceOverview,
 } from '@chalkline/api-client/attendance';
-import { IconBlob, ListGroup, ListRow, SectionLabel } from '@chalkline/ui';
+import { ListGroup, Row, SectionLabel, StatTile, Touchable } from '@chalkline/ui';
 import { useNavigation } from '@react-navigation/native';
-import { UsersThreeIcon } from 'phosphor-react-native/src/icons/UsersThree';
 import type { ReactNode } from 'react';
 
 import { formatCount } from '../../formatting/counts';
+import { joinDetails } from '../../formatting/details';
 import { formatCounts } from './attendance-text';
 import { isSheetOpen, SheetSummaryRow } from './SheetSummaryRow';
 
@@ -33,29 +33,34 @@ export function AttendanceHomeCard(): ReactNode {
   return (
     <>
       <SectionLabel label="Attendance" />
-      <ListGroup>
-        {isOffice && <ProgressRow {...overview} />}
-        {openSheets.slice(0, MAX_SHEET_COUNT).map((sheet) => (
-          <SheetSummaryRow key={sheet.classId} sheet={sheet} date={date} />
-        ))}
-      </ListGroup>
+      {isOffice && <ProgressTiles {...overview} />}
+      {openSheets.length > 0 && (
+        <ListGroup>
+          {openSheets.slice(0, MAX_SHEET_COUNT).map((sheet) => (
+            <SheetSummaryRow key={sheet.classId} sheet={sheet} date={date} />
+          ))}
+        </ListGroup>
+      )}
     </>
   );
 }
 
-function ProgressRow({ sheets, exceptions }: AttendanceOverview): ReactNode {
+function ProgressTiles({ sheets, exceptions }: AttendanceOverview): ReactNode {
   const navigation = useNavigation();
   const classSheets = sheets.filter(({ classId }) => classId !== GATE);
   const takenCount = classSheets.filter((sheet) => !isSheetOpen(sheet)).length;
+  const counts = countStatuses(exceptions.map(({ status }) => status));
+  const progressText = `${takenCount} of ${formatCount(classSheets.length, 'register')} taken`;
   return (
-    <ListRow
-      title={`${takenCount} of ${formatCount(classSheets.length, 'class', 'classes')} taken`}
-      detail={
-        formatCounts(countStatuses(exceptions.map(({ status }) => status))) ||
-        'Nobody marked absent so far'
-      }
-      leading={<IconBlob icon={UsersThreeIcon} hue="people" />}
+    <Touchable
+      aria-label={joinDetails(progressText, formatCounts(counts))}
       onPress={() => navigation.navigate('Attendance')}
-    />
+    >
+      <Row gap="sm">
+        <StatTile hue="people" label="Registers" value={`${takenCount}/${classSheets.length}`} />
+        <StatTile hue="error" label="Absent" value={counts.absent} />
+        <StatTile hue="warning" label="Late" value={counts.late} />
+      </Row>
+    </Touchable>
   );
 }

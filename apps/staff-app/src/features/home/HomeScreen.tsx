@@ -4,6 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
 import type { ReactNode } from 'react';
 
+import { useHasPlus } from '../../components/PlusGate';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { formatLongDate } from '../../formatting/dates';
@@ -11,7 +12,9 @@ import { SetupHomeCard } from '../admin-console/SetupHomeCard';
 import { AttendanceHomeCard } from '../attendance/AttendanceHomeCard';
 import { ChatHomeCard } from '../chat/ChatHomeCard';
 import { DutiesHomeCard } from '../duties/DutiesHomeCard';
+import { GradingHomeCard } from '../exams/GradingHomeCard';
 import { NoticeBell } from '../notices/NoticeBell';
+import { OnlineClassesHomeCard } from '../online-classes/OnlineClassesHomeCard';
 import { ApprovalsHomeCard, RemindersHomeCard } from '../reminders/ReminderHomeCards';
 import { SafetyAlertCards } from '../safety-alerts/SafetyAlertCards';
 import { ClassesHomeCard, NextClassHomeCard } from '../timetable/TimetableHomeCards';
@@ -30,6 +33,8 @@ export function HomeScreen(): ReactNode {
   const canTeach = useHasRole('teacher', 'admin');
   const hasDuties = useHasRole('officer', 'admin');
   const isAdmin = useHasRole('admin');
+  const isTeacher = useHasRole('teacher');
+  const hasPlus = useHasPlus();
 
   return (
     <Screen
@@ -58,10 +63,12 @@ export function HomeScreen(): ReactNode {
           {isAdmin && <LiveBusesHomeCard />}
           {canReadStudents && <AttendanceHomeCard />}
           {canTeach && <ClassesHomeCard includesNextClass={isDriver} />}
+          {isTeacher && hasPlus && <OnlineClassesHomeCard />}
           {hasDuties && <DutiesHomeCard />}
           {isAdmin && <ApprovalsHomeCard />}
           <RemindersHomeCard />
           <ChatHomeCard />
+          {isTeacher && hasPlus && <GradingHomeCard />}
           {isDriver && <StopsHomeCard />}
         </HomeCards>
       </ScrollContent>

@@ -4,19 +4,19 @@ import {
   type OnlineClassResponse,
 } from '@chalkline/api-client';
 import { useOnlineClasses } from '@chalkline/api-client/online-classes';
-import { brandColors, Hero, ListRow, Pill, Row, Stack, Text } from '@chalkline/ui';
+import { brandColors, Hero, Pill, Stack, Text } from '@chalkline/ui';
 import { useNavigation } from '@react-navigation/native';
 import { VideoCameraIcon } from 'phosphor-react-native/src/icons/VideoCamera';
 import type { ReactNode } from 'react';
 
 import { CourseworkListScreen } from '../../components/coursework/CourseworkListScreen';
 import { useCourseworkFilter } from '../../components/coursework/use-coursework-filter';
-import { SubjectBlob } from '../../components/SubjectBlob';
 import { formatRelativeDate } from '../../formatting/dates';
 import { joinDetails } from '../../formatting/details';
 import { useScreenParams } from '../../navigation/screen-definition';
 import { JoinButton } from './JoinButton';
 import { formatClassTimes, getOnlineClassStatus, STATUS_PILLS } from './online-class-status';
+import { OnlineClassRow } from './OnlineClassRow';
 
 export function OnlineClassesScreen(): ReactNode {
   const navigation = useNavigation();
@@ -57,25 +57,5 @@ function LiveClassHero({ onlineClass }: { onlineClass: OnlineClassResponse }): R
       </Stack>
       {meetingUrl !== null && <JoinButton meetingUrl={meetingUrl} variant="heroPrimary" />}
     </Hero>
-  );
-}
-
-function OnlineClassRow({ onlineClass }: { onlineClass: OnlineClassResponse }): ReactNode {
-  const { id, title, className, subject } = onlineClass;
-  const navigation = useNavigation();
-  const status = getOnlineClassStatus(onlineClass, useSchoolTime());
-  return (
-    <ListRow
-      title={title}
-      detail={joinDetails(className, formatClassTimes(onlineClass))}
-      leading={<SubjectBlob subject={subject} />}
-      onPress={() => navigation.navigate('OnlineClass', { id })}
-    >
-      {status !== 'upcoming' && (
-        <Row>
-          <Pill {...STATUS_PILLS[status]} />
-        </Row>
-      )}
-    </ListRow>
   );
 }
