@@ -20,21 +20,24 @@ interface WriteAction<Response> {
   buttonProps: { isLoading: boolean; isDisabled: boolean };
 }
 
-export function getResultMessage({ status }: WriteResult, successMessage: string): string {
-  return status === 'saved' ? successMessage : 'Waiting to send';
+/** Returns a function that shows `successMessage`, if any, or says that the write is queued. */
+export function useResultToast(): (result: WriteResult, successMessage?: string) => void {
+  const showToast = useToast();
+  return ({ status }, successMessage) => {
+    const message = status === 'saved' ? successMessage : 'Waiting to send';
+    if (message) {
+      showToast(message);
+    }
+  };
 }
 
 /** Runs an online write that has no form, such as Delete, and reports its outcome in a toast. */
 export function useWriteAction<Response = unknown>(): WriteAction<Response> {
   const showToast = useToast();
+  const showResult = useResultToast();
   const { mutate, isPending } = useMutation({
     mutationFn: ({ submitWrite }: WriteActionOptions<Response>) => submitWrite(),
-    onSuccess: (result, { successMessage = '' }) => {
-      const message = getResultMessage(result, successMessage);
-      if (message) {
-        showToast(message);
-      }
-    },
+    onSuccess: (result, { successMessage }) => showResult(result, successMessage),
     onError: (error) => showToast(getErrorBody(error).message),
   });
   return {

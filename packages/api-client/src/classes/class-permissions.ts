@@ -27,3 +27,9 @@ export function listClassSubjects(
     ...subjects.filter((subject) => !canWriteSubject(schoolClass, subject)),
   ];
 }
+
+/** Returns the subject that a new record starts with: the only one that the user teaches, or ''. */
+export function getDefaultSubject({ writableSubjects }: ClassResponse): string {
+  const [firstSubject = '', ...otherSubjects] = writableSubjects;
+  return otherSubjects.length === 0 ? firstSubject : '';
+}

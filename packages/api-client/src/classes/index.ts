@@ -1,3 +1,3 @@
-export { canWriteSubject, listClassSubjects } from './class-permissions';
+export { canWriteSubject, getDefaultSubject, listClassSubjects } from './class-permissions';
 export * from './classes.hooks';
 export * from './classes.writes';

@@ -1,3 +1,4 @@
+import { canWriteSubject, getDefaultSubject } from '@chalkline/api-client/classes';
 import { useEffect, type ReactNode } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 
@@ -15,16 +16,13 @@ export function CourseworkFields({ titlePlaceholder }: { titlePlaceholder: strin
     useFormContext<Pick<Coursework, 'title' | 'classId' | 'subject'>>();
   const classId = useWatch({ control, name: 'classId' });
   const schoolClass = useTeachingClasses()?.find(({ id }) => id === classId);
-  const permittedSubjects = schoolClass?.canWriteAllSubjects
-    ? undefined
-    : schoolClass?.writableSubjects;
 
   useEffect(() => {
-    if (permittedSubjects && !permittedSubjects.includes(getValues('subject'))) {
-      const onlySubject = permittedSubjects.length === 1 ? permittedSubjects[0] : undefined;
-      setValue('subject', onlySubject ?? '');
+    const subject = getValues('subject');
+    if (schoolClass && !(subject && canWriteSubject(schoolClass, subject))) {
+      setValue('subject', getDefaultSubject(schoolClass));
     }
-  }, [permittedSubjects, getValues, setValue]);
+  }, [schoolClass, getValues, setValue]);
 
   return (
     <>

@@ -1,12 +1,12 @@
 import { useIsOffline, type WriteResult } from '@chalkline/api-client';
-import { Button, Stack, Text, useToast, type Hue } from '@chalkline/ui';
+import { Button, Stack, Text, type Hue } from '@chalkline/ui';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 
 import { Screen, type ScreenProps } from '../Screen';
 import { ScrollContent } from '../ScrollContent';
-import { getResultMessage } from '../use-write-action';
+import { useResultToast } from '../use-write-action';
 import { createSubmitHandler } from './create-submit-handler';
 import { FormError } from './FormError';
 import { useDeferredExit } from './use-deferred-exit';
@@ -18,7 +18,8 @@ interface FormScreenProps<Values extends FieldValues, Response> extends Omit<
 > {
   form: UseFormReturn<Values>;
   submitLabel: string;
-  successMessage: string;
+  /** Omit it if `onFinish` shows the result. */
+  successMessage?: string;
   onSubmit(values: Values): Promise<WriteResult<Response>>;
   /** Leaves the screen after a submit. The default goes back. */
   onFinish?(result: WriteResult<Response>): void;
@@ -40,12 +41,12 @@ export function FormScreen<Values extends FieldValues, Response>({
   ...screenProps
 }: FormScreenProps<Values, Response>): ReactNode {
   const navigation = useNavigation();
-  const showToast = useToast();
+  const showResult = useResultToast();
   const isBlocked = useIsOffline() && !worksOffline;
   const { isDirty, isSubmitting, errors } = useFormState({ control: form.control });
   const hasFieldErrors = Object.keys(errors).some((name) => name !== 'root');
   const { isExiting, requestExit } = useDeferredExit((result: WriteResult<Response>) => {
-    showToast(getResultMessage(result, successMessage));
+    showResult(result, successMessage);
     if (onFinish) {
       onFinish(result);
     } else {

@@ -5,7 +5,7 @@ import {
   type WriteResult,
 } from '@chalkline/api-client';
 import { createAttachmentReferences, type Attachment } from '@chalkline/api-client/attachments';
-import { useClass } from '@chalkline/api-client/classes';
+import { useClass, getDefaultSubject } from '@chalkline/api-client/classes';
 import {
   createLessonWrite,
   deleteLessonWrite,
@@ -70,12 +70,10 @@ function LessonForm({
   lesson?: LessonResponse;
 }): ReactNode {
   const params = useScreenParams<'LessonEditor'>();
-  const { writableSubjects } = schoolClass;
-  const onlySubject = writableSubjects.length === 1 ? writableSubjects[0] : undefined;
   const form = useForm<LessonValues>({
     defaultValues: {
       title: lesson?.title ?? '',
-      subject: lesson?.subject ?? onlySubject ?? '',
+      subject: lesson?.subject ?? getDefaultSubject(schoolClass),
       date: lesson?.date ?? params.date,
       notes: lesson?.notes ?? '',
       attachments: lesson?.attachments ?? [],

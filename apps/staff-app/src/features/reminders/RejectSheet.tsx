@@ -1,6 +1,6 @@
 import { useIsOffline, useSubmitWrite, type ReminderResponse } from '@chalkline/api-client';
 import { rejectReminderWrite } from '@chalkline/api-client/reminders';
-import { Button, Sheet, Stack, useToast } from '@chalkline/ui';
+import { Button, Sheet, Stack } from '@chalkline/ui';
 import { XCircleIcon } from 'phosphor-react-native/src/icons/XCircle';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
@@ -9,7 +9,7 @@ import { createSubmitHandler } from '../../components/forms/create-submit-handle
 import { FormError } from '../../components/forms/FormError';
 import { FormTextField } from '../../components/forms/FormTextField';
 import { requireText } from '../../components/forms/text-rules';
-import { getResultMessage } from '../../components/use-write-action';
+import { useResultToast } from '../../components/use-write-action';
 
 const MAX_REASON_LENGTH = 500;
 
@@ -23,7 +23,7 @@ interface RejectSheetProps {
 export function RejectSheet({ reminder, onDismiss, onFinish }: RejectSheetProps): ReactNode {
   const form = useForm({ defaultValues: { reason: '' } });
   const rejectReminder = useSubmitWrite(rejectReminderWrite);
-  const showToast = useToast();
+  const showResult = useResultToast();
   const isOffline = useIsOffline();
   if (!reminder) {
     return null;
@@ -34,7 +34,7 @@ export function RejectSheet({ reminder, onDismiss, onFinish }: RejectSheetProps)
       { path: { reminder_id: reminder.id }, body: { version: reminder.version, reason } },
       { title: 'Reject request', detail: `${reminder.text}\nReason: ${reason}` },
     );
-    showToast(getResultMessage(result, 'Request rejected'));
+    showResult(result, 'Request rejected');
     onDismiss();
     onFinish();
   });

@@ -79,7 +79,7 @@ export function ReminderScreen(): ReactNode {
               {...deleteButtonProps}
               label="Delete reminder"
               icon={TrashIcon}
-              variant="text"
+              variant="tonal"
               hue="error"
               onPress={() => confirmDelete(reminder)}
             />

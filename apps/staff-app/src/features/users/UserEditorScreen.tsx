@@ -87,7 +87,7 @@ function UserForm({ user }: { user?: UserResponse }): ReactNode {
       form={form}
       hue="people"
       submitLabel={user ? 'Save changes' : 'Create account'}
-      successMessage={user ? 'Changes saved' : 'Account created'}
+      successMessage={user && 'Changes saved'}
       onSubmit={saveUser}
       onFinish={finishEditing}
     >

@@ -4,7 +4,7 @@ import {
   createGroupWrite,
   useConversation,
 } from '@chalkline/api-client/chat';
-import { Button, useToast } from '@chalkline/ui';
+import { Button } from '@chalkline/ui';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
@@ -16,7 +16,7 @@ import { useDeferredExit } from '../../../components/forms/use-deferred-exit';
 import { useDiscardGuard } from '../../../components/forms/use-discard-guard';
 import { RecordLoader } from '../../../components/RecordLoader';
 import { Screen } from '../../../components/Screen';
-import { getResultMessage, useWriteAction } from '../../../components/use-write-action';
+import { useResultToast, useWriteAction } from '../../../components/use-write-action';
 import { formatCount } from '../../../formatting/counts';
 import { useScreenParams } from '../../../navigation/screen-definition';
 import { useOpenCreatedRecord } from '../../../navigation/use-open-created-record';
@@ -24,14 +24,14 @@ import { MemberPicker } from './MemberPicker';
 import { GROUP_NAME_PROPS } from './name-field';
 
 export function NewGroupScreen(): ReactNode {
-  const showToast = useToast();
+  const showResult = useResultToast();
   const isOffline = useIsOffline();
   const form = useForm({ defaultValues: { name: '' } });
   const [memberIds, setMemberIds] = useState<string[]>([]);
   const createGroup = useSubmitWrite(createGroupWrite);
   const openGroup = useOpenCreatedRecord('Conversation');
   const { isExiting, requestExit } = useDeferredExit((result: WriteResult<{ id: string }>) => {
-    showToast(getResultMessage(result, 'Group created'));
+    showResult(result);
     openGroup(result);
   });
   const submitForm = createSubmitHandler(form, async ({ name }) => {
