@@ -1,4 +1,5 @@
 import { test } from '../support/preview';
+import { createUserClient } from '../support/server';
 
 test('live buses and a stale trip', async ({ preview, context }) => {
   await preview.openSignedIn('demo', 'grace.okafor');
@@ -29,6 +30,29 @@ test('trip history', async ({ preview }) => {
   await preview.captureScreen('trip-ended', 'Sam Ortiz');
   await preview.pressTab('Timeline');
   await preview.captureScreen('trip-timeline', 'Route started');
+});
+
+test('loading and error states', async ({ preview, page }) => {
+  await page.route('**/trips/active?*', () => undefined);
+  await preview.openSignedIn('demo', 'grace.okafor');
+  await preview.pressTab('Buses');
+  await preview.captureScreen('buses-loading', 'Live Buses');
+  await page.route(/\/trips(\/active)?\?/, (route) => route.abort());
+  await page.reload();
+  await preview.pressTab('Buses');
+  await preview.captureScreen('buses-error', 'Try again');
+  await preview.pressButton('Trip history');
+  await preview.captureScreen('trip-history-error', 'Try again');
+});
+
+test('a route with a 40-character name', async ({ preview }) => {
+  const schoolCode = await preview.openSignedIn('single-rider', 'sam.ortiz');
+  const admin = await createUserClient(schoolCode, 'grace.okafor');
+  const [{ id, driverId }] = (await admin.get('/routes')).data.items;
+  await admin.put(`/routes/${id}`, { name: 'Featherstonehaugh Valley and Upper Downs', driverId });
+  await preview.captureScreen('home-long-route', 'Featherstonehaugh');
+  await preview.pressButton('Open route');
+  await preview.captureScreen('route-long-name', 'Start Route');
 });
 
 test('a school without trips', async ({ preview }) => {

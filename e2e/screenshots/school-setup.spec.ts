@@ -1,11 +1,17 @@
 import { test } from '../support/preview';
+import { createSchool, createUserClient } from '../support/server';
 
 test('a teacher’s timetable and classes', async ({ preview, page }) => {
-  const nextWeekDate = new Date(Date.now() + 7 * 24 * 60 * 60_000).toISOString().slice(0, 10);
+  const schoolCode = await createSchool('demo');
+  const { school } = (await createUserClient(schoolCode, 'nadia.karim')).account;
+  const offsetMs = (school.utcOffsetMinutes + 7 * 24 * 60) * 60_000;
+  const nextWeekDate = new Date(Date.now() + offsetMs).toISOString().slice(0, 10);
   await page.route('**/holidays?*', (route) =>
     route.fulfill({ json: { items: [{ date: nextWeekDate, name: 'Founders’ Day' }] } }),
   );
-  await preview.openSignedIn('demo', 'nadia.karim');
+  await preview.open();
+  await preview.enterSchoolCode(schoolCode);
+  await preview.submitCredentials('nadia.karim');
   await preview.captureScreen('home-teacher', 'Later today');
   await preview.pressTab('Timetable');
   await preview.captureScreen('timetable', 'Mathematics');

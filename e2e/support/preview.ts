@@ -105,9 +105,13 @@ export class Preview {
     await this.page.mouse.wheel(0, distance);
   }
 
-  /** Waits for `expectedText`, then saves the screen at both sizes in both colour schemes. */
   async captureScreen(name: string, expectedText: string | RegExp) {
     await expect(this.getText(expectedText)).toBeVisible();
+    await this.saveScreenshots(name);
+  }
+
+  /** Saves the screen at both sizes in both colour schemes. */
+  async saveScreenshots(name: string) {
     for (const viewport of VIEWPORTS) {
       await this.page.setViewportSize(viewport);
       for (const colorScheme of COLOR_SCHEMES) {

@@ -16,6 +16,11 @@ def create_new_school(code: str, time_zone: str) -> None:
         user.must_change_password = True
 
 
+def create_staff_only_school(code: str, time_zone: str) -> None:
+    seed_school(DEMO_SCHOOL.name, code, time_zone, Plan.PLUS)
+    seed_users(DEMO_SCHOOL.accounts)
+
+
 def create_single_rider_school(code: str, time_zone: str) -> None:
     """Create the demo accounts and one route that has two stops and one student."""
     session = get_session()
@@ -43,4 +48,5 @@ SCENARIOS = {
     "empty": create_empty_school,
     "new": create_new_school,
     "single-rider": create_single_rider_school,
+    "staff-only": create_staff_only_school,
 }

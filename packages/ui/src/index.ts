@@ -43,3 +43,4 @@ export * from './theme/spacing';
 export { useTheme, type Theme } from './theme/theme';
 export * from './theme/ThemeProvider';
 export * from './theme/typography';
+export * from './theme/use-is-narrow';

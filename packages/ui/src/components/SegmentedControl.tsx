@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { radius, spacing, targetSize } from '../theme/spacing';
 import { useTheme } from '../theme/theme';
+import { useIsNarrow } from '../theme/use-is-narrow';
 import type { Option } from './option';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -23,6 +24,7 @@ export function SegmentedControl<Value extends string>({
   const [trackColor, selectedColor] = isDark
     ? [palette.surface, palette.border]
     : [palette.border, palette.surface];
+  const textVariant = useIsNarrow() && options.length > 3 ? 'label' : 'button';
   return (
     <View role="tablist" style={[styles.track, { backgroundColor: trackColor }]}>
       {options.map((option) => {
@@ -35,7 +37,7 @@ export function SegmentedControl<Value extends string>({
             onPress={() => onChange(option.value)}
             style={[styles.segment, isSelected && { backgroundColor: selectedColor }]}
           >
-            <Text variant="button" hue={isSelected ? undefined : 'neutral'} align="center">
+            <Text variant={textVariant} hue={isSelected ? undefined : 'neutral'} align="center">
               {option.label}
             </Text>
           </Touchable>

@@ -50,7 +50,7 @@ export function TextField({
         style={[
           styles.frame,
           { backgroundColor: palette.surface, borderColor },
-          isFocused && { boxShadow: `0 0 0 1px ${borderColor}` },
+          isFocused && { boxShadow: `inset 0 0 0 1px ${borderColor}` },
         ]}
       >
         <TextInput

@@ -6,9 +6,7 @@ import {
   useBusRoute,
 } from '@chalkline/api-client/bus-routes';
 import { useStaff } from '@chalkline/api-client/users';
-import { FieldGroup } from '@chalkline/ui';
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { BusIcon } from 'phosphor-react-native/src/icons/Bus';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import type { ReactNode } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
@@ -69,23 +67,21 @@ function RouteForm({ route }: { route?: RouteResponse }): ReactNode {
       onSubmit={saveRoute}
       onFinish={route ? undefined : openCreatedRoute}
     >
-      <FieldGroup title="Route" icon={BusIcon} hue="transport">
-        <FormTextField
-          control={form.control}
-          name="name"
-          rules={requireText('Enter the route’s name.')}
-          label="Route name"
-          autoCapitalize="words"
-        />
-        <FormStaffField
-          control={form.control}
-          name="driverId"
-          label="Driver"
-          hint="Anyone with the Driver role. Change it to arrange cover."
-          noneLabel="No driver yet"
-          roles={['driver']}
-        />
-      </FieldGroup>
+      <FormTextField
+        control={form.control}
+        name="name"
+        rules={requireText('Enter the route’s name.')}
+        label="Route name"
+        autoCapitalize="words"
+      />
+      <FormStaffField
+        control={form.control}
+        name="driverId"
+        label="Driver"
+        hint="Anyone with the Driver role. Change it to arrange cover."
+        noneLabel="No driver yet"
+        roles={['driver']}
+      />
       {route && <DeleteRouteButton route={route} form={form} />}
     </FormScreen>
   );

@@ -6,8 +6,6 @@ import {
 } from '@chalkline/api-client';
 import { createClassWrite, updateClassWrite, useClass } from '@chalkline/api-client/classes';
 import { useStaff } from '@chalkline/api-client/users';
-import { FieldGroup } from '@chalkline/ui';
-import { ChalkboardTeacherIcon } from 'phosphor-react-native/src/icons/ChalkboardTeacher';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
@@ -67,24 +65,22 @@ function ClassForm({ schoolClass }: { schoolClass?: ClassResponse }): ReactNode 
       onSubmit={saveClass}
       onFinish={schoolClass ? undefined : openCreatedClass}
     >
-      <FieldGroup title="Class" icon={ChalkboardTeacherIcon} hue="teaching">
-        <FormTextField
-          control={form.control}
-          name="name"
-          rules={requireText('Enter the class’s name.')}
-          label="Class name"
-          hint="Such as 5B or Year 7 Oak."
-          autoCapitalize="words"
-          autoCorrect={false}
-        />
-        <FormStaffField
-          control={form.control}
-          name="homeroomTeacherId"
-          label="Homeroom teacher"
-          hint="Takes the register and can edit every subject."
-          roles={TEACHING_ROLES}
-        />
-      </FieldGroup>
+      <FormTextField
+        control={form.control}
+        name="name"
+        rules={requireText('Enter the class’s name.')}
+        label="Class name"
+        hint="Such as 5B or Year 7 Oak."
+        autoCapitalize="words"
+        autoCorrect={false}
+      />
+      <FormStaffField
+        control={form.control}
+        name="homeroomTeacherId"
+        label="Homeroom teacher"
+        hint="Takes the register and can edit every subject."
+        roles={TEACHING_ROLES}
+      />
       {schoolClass && <ClassActions schoolClass={schoolClass} form={form} />}
     </FormScreen>
   );

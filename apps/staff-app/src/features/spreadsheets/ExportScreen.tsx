@@ -5,7 +5,7 @@ import {
   exportMarks,
   exportTripEvents,
 } from '@chalkline/api-client/spreadsheets';
-import { Button, Card } from '@chalkline/ui';
+import { Button, Stack } from '@chalkline/ui';
 import { ExportIcon } from 'phosphor-react-native/src/icons/Export';
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
@@ -89,7 +89,7 @@ export function ExportScreen(): ReactNode {
       }
     >
       <ScrollContent>
-        <Card gap="lg">
+        <Stack gap="lg">
           <FormChoiceField
             control={control}
             name="kind"
@@ -111,7 +111,7 @@ export function ExportScreen(): ReactNode {
               <FormDateTimeField control={control} name="lastDate" mode="date" label="Last day" />
             </>
           )}
-        </Card>
+        </Stack>
       </ScrollContent>
     </Screen>
   );

@@ -4,8 +4,6 @@ import {
   deleteSubjectWrite,
   updateSubjectWrite,
 } from '@chalkline/api-client/subjects';
-import { FieldGroup } from '@chalkline/ui';
-import { BooksIcon } from 'phosphor-react-native/src/icons/Books';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
@@ -39,16 +37,14 @@ export function SubjectEditorScreen(): ReactNode {
       successMessage="Subject saved"
       onSubmit={saveSubject}
     >
-      <FieldGroup title="Subject" icon={BooksIcon} hue="teaching">
-        <FormTextField
-          control={form.control}
-          name="name"
-          rules={requireText('Enter the subject’s name.')}
-          label="Subject name"
-          hint={subject && 'A new name shows everywhere this subject is used.'}
-          autoCapitalize="words"
-        />
-      </FieldGroup>
+      <FormTextField
+        control={form.control}
+        name="name"
+        rules={requireText('Enter the subject’s name.')}
+        label="Subject name"
+        hint={subject && 'A new name shows everywhere this subject is used.'}
+        autoCapitalize="words"
+      />
       {subject && (
         <FormActionButton
           form={form}

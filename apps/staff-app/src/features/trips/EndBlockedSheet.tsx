@@ -1,8 +1,9 @@
 import { useSchoolTimeConverter } from '@chalkline/api-client';
 import type { RiderStatus } from '@chalkline/api-client/trips';
-import { Button, ListGroup, ListRow, Sheet } from '@chalkline/ui';
+import { Button, ListGroup, ListRow, Sheet, spacing } from '@chalkline/ui';
 import { SeatIcon } from 'phosphor-react-native/src/icons/Seat';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { formatCount } from '../../formatting/counts';
 import { MarkStatus } from './MarkControls';
@@ -48,6 +49,7 @@ export function EndBlockedSheet({
               hue="transport"
               size="large"
               onPress={() => onMark(rider, 'dropped')}
+              style={styles.dropButton}
             />
           }
         />
@@ -84,3 +86,7 @@ export function EndBlockedSheet({
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  dropButton: { paddingHorizontal: spacing.sm },
+});

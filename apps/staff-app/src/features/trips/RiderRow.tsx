@@ -10,20 +10,18 @@ import {
   Stack,
   targetSize,
   Text,
+  useIsNarrow,
 } from '@chalkline/ui';
 import { useNavigation } from '@react-navigation/native';
 import isEqual from 'fast-deep-equal';
 import { WarningIcon } from 'phosphor-react-native/src/icons/Warning';
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { joinDetails } from '../../formatting/details';
 import { MarkControls, MarkStatus } from './MarkControls';
 import { EVENT_STYLES } from './trip-text';
 import type { TripActions } from './use-trip-actions';
-
-/** Below this window width, at the user's font scale, the controls get a line of their own. */
-const MIN_SINGLE_LINE_WIDTH = 360;
 
 interface RiderRowProps {
   status: RiderStatus;
@@ -46,9 +44,9 @@ export const RiderRow = memo(function RiderRow({
 }: RiderRowProps): ReactNode {
   const { rider, latestEvent, rejectedKinds } = status;
   const navigation = useNavigation();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   const hasControls = mode === 'controls';
-  const isStacked = hasControls && width / fontScale < MIN_SINGLE_LINE_WIDTH;
+  const isStacked = hasControls && isNarrow;
   const controls = hasControls && (
     <MarkControls
       status={status}

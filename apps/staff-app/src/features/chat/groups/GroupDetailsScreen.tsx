@@ -79,7 +79,7 @@ function GroupCard({ group: { id, title, members, canManage } }: GroupProps): Re
   return (
     <Card>
       <Row>
-        <IconBlob icon={UsersThreeIcon} hue="chat" size={56} />
+        <IconBlob icon={UsersThreeIcon} hue="chat" />
         <Stack gap="none" isFlexible>
           <Text variant="section">{title}</Text>
           <Text variant="detail">{formatCount(members.length, 'member')}</Text>
