@@ -54,6 +54,17 @@ def test_queued_marks_reach_a_trip_that_the_cover_driver_has_started(
     assert list_event_kinds(cover_client, planned_trip) == ["boarded"]
 
 
+def test_trip_that_both_drivers_started_stays_in_the_previous_drivers_schedule(
+    driver_client, cover_client, planned_trip
+):
+    post_action(cover_client, planned_trip, "start")
+
+    post_queued_start(driver_client, planned_trip)
+
+    trips = driver_client.get("/api/v1/driver/schedule").json["trips"]
+    assert [trip["id"] for trip in trips] == [str(planned_trip.id)]
+
+
 def test_queued_start_leaves_the_cover_driver_as_the_starter(
     driver_client, cover_client, planned_trip
 ):

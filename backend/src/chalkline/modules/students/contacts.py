@@ -79,6 +79,7 @@ def _build_rider_condition() -> ColumnElement[bool]:
         .join(Route, Route.id == Trip.route_id)
         .where(or_(Trip.status == TripStatus.ACTIVE, Trip.date == today))
     )
+    driver_columns = [Route.driver_id, Trip.started_by, Trip.also_started_by]
     return tuple_(Student.id, User.id).in_(
-        union_all(riders.add_columns(Trip.started_by), riders.add_columns(Route.driver_id))
+        union_all(*(riders.add_columns(column) for column in driver_columns))
     )

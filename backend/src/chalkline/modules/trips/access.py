@@ -28,8 +28,7 @@ IS_TRIP_DRIVER = or_(
 
 def is_trip_driver(user: CurrentUser, trip: Trip) -> bool:
     """Return whether `user` drives the route of `trip` or started `trip`."""
-    driver_ids = {trip.route.driver_id, trip.started_by, trip.also_started_by}
-    return user.has_role(Role.DRIVER) and user.id in driver_ids
+    return user.has_role(Role.DRIVER) and user.id in trip.driver_ids
 
 
 def assert_trip_driver(user: CurrentUser, trip: Trip, *, action: str) -> None:

@@ -56,6 +56,10 @@ class Trip(TenantModel):
 
     route: Mapped[Route] = relationship(lazy="raise")
 
+    @property
+    def driver_ids(self) -> set[UUID]:
+        return set(filter(None, [self.route.driver_id, self.started_by, self.also_started_by]))
+
 
 class BusPosition(TenantModel):
     """A trip's newest position. Updating it does not wait for the trip's row lock."""

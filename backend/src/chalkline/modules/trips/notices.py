@@ -16,8 +16,7 @@ from chalkline.modules.users.models import User
 
 
 def emit_trip_change(trip: Trip, actor: CurrentUser) -> None:
-    driver_ids = filter(None, {trip.route.driver_id, trip.started_by})
-    rooms = [get_role_room(trip.school_id, Role.ADMIN), *map(get_user_room, driver_ids)]
+    rooms = [get_role_room(trip.school_id, Role.ADMIN), *map(get_user_room, trip.driver_ids)]
     emit_after_commit("trip:changed", TripChangeEvent(trip_id=trip.id, actor_id=actor.id), rooms)
 
 

@@ -48,7 +48,7 @@ def _load_trips(driver: CurrentUser, today: date) -> list[Trip]:
         .join(Trip.route)
         .options(contains_eager(Trip.route))
         .where(
-            or_(drives_route, Trip.started_by == driver.id),
+            or_(drives_route, Trip.started_by == driver.id, Trip.also_started_by == driver.id),
             or_(Trip.date >= today, Trip.status == TripStatus.ACTIVE),
         )
         .order_by(Trip.date, Route.name, Route.id, Trip.direction)
