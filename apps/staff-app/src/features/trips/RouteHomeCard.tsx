@@ -39,7 +39,7 @@ function TripHero({ trip }: { trip: DriverTrip }): ReactNode {
         </Text>
         <Text color={brandColors.onHero}>
           {trip.status !== 'planned' && statuses
-            ? formatProgress(statuses)
+            ? formatProgress(statuses, { hasEnded: trip.status === 'ended' })
             : joinDetails(formatRouteSize(trip), !isSchoolDay && 'No school today')}
         </Text>
       </Stack>

@@ -50,8 +50,11 @@ export function formatRouteSize({ route }: DriverTrip): string {
   );
 }
 
-/** Returns "9 on board · 1 absent · 6 to go". */
-export function formatProgress(statuses: readonly RiderStatus[]): string {
+/** Returns "9 on board · 1 absent · 6 to go", or "… 6 with no mark" if `hasEnded`. */
+export function formatProgress(
+  statuses: readonly RiderStatus[],
+  { hasEnded = false } = {},
+): string {
   const describeState = (state: RiderState, label: string): string | false => {
     const count = filterByState(statuses, state).length;
     return (count > 0 || state === 'boarded') && `${count} ${label}`;
@@ -60,6 +63,6 @@ export function formatProgress(statuses: readonly RiderStatus[]): string {
     describeState('boarded', 'on board'),
     describeState('dropped', 'dropped'),
     describeState('absent', 'absent'),
-    describeState('unmarked', 'to go'),
+    describeState('unmarked', hasEnded ? 'with no mark' : 'to go'),
   );
 }
