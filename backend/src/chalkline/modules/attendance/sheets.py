@@ -5,7 +5,7 @@ from datetime import date
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, case, exists, func, or_, select
+from sqlalchemy import Select, case, func, or_, select
 
 from chalkline.common.current_user import CurrentUser
 from chalkline.infra.database import build_any_condition, fetch_rows, get_session
@@ -37,7 +37,15 @@ MISSING_SHEET = {
     "submitted_at": None,
     "submitted_by_name": None,
 }
-HAS_STUDENTS = exists().where(Student.class_id == SchoolClass.id, Student.is_active)
+GATE_NAME = "Gate"
+# With EXISTS, the planner hashes every student of the school instead of reading one per class.
+HAS_STUDENTS = (
+    select(Student.id)
+    .where(Student.class_id == SchoolClass.id, Student.is_active)
+    .limit(1)
+    .scalar_subquery()
+    .is_not(None)
+)
 SELECT_SHEETS = select(
     AttendanceSheet.id,
     AttendanceSheet.class_id,
@@ -61,7 +69,7 @@ SELECT_RECORDS = (
 
 def get_roster(user: CurrentUser) -> AttendanceRosterResponse:
     """Return what a phone needs to take the attendance of any date without a connection."""
-    classes = _list_classes(user, ~SchoolClass.is_archived)
+    classes = get_session().scalars(_select_classes(user).where(~SchoolClass.is_archived)).all()
     first_starts = load_first_starts(school_class.id for school_class in classes)
     students = fetch_rows(
         select(Student.id.label("student_id"), Student.full_name, Student.class_id)
@@ -89,7 +97,8 @@ def get_sheet(school_class: SchoolClass | None, sheet_date: date) -> AttendanceS
             AttendanceSheet.date == sheet_date, AttendanceSheet.class_id == class_id
         )
     )
-    sheet = _describe_sheet(school_class, rows[0] if rows else None)
+    name = school_class.name if school_class else GATE_NAME
+    sheet = _describe_sheet(class_id, name, rows[0] if rows else None)
     records = fetch_rows(SELECT_RECORDS.where(AttendanceSheet.id == sheet["id"])) if rows else []
     return AttendanceSheetResponse.model_validate(
         {**sheet, "records": records, "bus_hints": _list_bus_hints(class_id, sheet_date)}
@@ -102,12 +111,17 @@ def get_overview(user: CurrentUser, sheet_date: date) -> AttendanceOverviewRespo
         for row in fetch_rows(SELECT_SHEETS.where(AttendanceSheet.date == sheet_date))
     }
     has_sheet = build_any_condition(SchoolClass.id, rows)
+    classes = get_session().execute(
+        _select_classes(user)
+        .with_only_columns(SchoolClass.id, SchoolClass.name)
+        .where(or_(has_sheet, HAS_STUDENTS))
+    )
     class_sheets = [
-        _describe_sheet(school_class, rows.get(school_class.id))
-        for school_class in _list_classes(user, or_(has_sheet, HAS_STUDENTS))
+        _describe_sheet(class_id, name, rows.get(class_id)) for class_id, name in classes
     ]
     has_gate = bool(class_sheets) and user.has_role(*OFFICE_ROLES)
-    sheets = [_describe_sheet(None, rows.get(None)), *class_sheets] if has_gate else class_sheets
+    gate_sheet = _describe_sheet(None, GATE_NAME, rows.get(None))
+    sheets = [gate_sheet, *class_sheets] if has_gate else class_sheets
 
     counts = _count_records([sheet["id"] for sheet in sheets if sheet["id"]])
     class_sheet_ids = [sheet["id"] for sheet in class_sheets if sheet["id"]]
@@ -123,17 +137,13 @@ def get_overview(user: CurrentUser, sheet_date: date) -> AttendanceOverviewRespo
     )
 
 
-def _list_classes(user: CurrentUser, condition: ColumnElement[bool]) -> list[SchoolClass]:
-    statement = select(SchoolClass).where(build_readable_condition(user, SchoolClass.id), condition)
-    return list(get_session().scalars(statement.order_by(SchoolClass.name)))
+def _select_classes(user: CurrentUser) -> Select[SchoolClass]:
+    is_readable = build_readable_condition(user, SchoolClass.id)
+    return select(SchoolClass).where(is_readable).order_by(SchoolClass.name)
 
 
-def _describe_sheet(school_class: SchoolClass | None, row: dict[str, Any] | None) -> dict[str, Any]:
-    return {
-        **(row or MISSING_SHEET),
-        "class_id": school_class.id if school_class else GATE,
-        "name": school_class.name if school_class else "Gate",
-    }
+def _describe_sheet(class_id: UUID | None, name: str, row: dict[str, Any] | None) -> dict[str, Any]:
+    return {**(row or MISSING_SHEET), "class_id": class_id or GATE, "name": name}
 
 
 def _count_records(sheet_ids: list[UUID]) -> defaultdict[UUID, dict[str, int]]:
