@@ -1,3 +1,5 @@
+from chalkline.infra.scheduler import run_job
+from chalkline.modules.learning.jobs import announce_new_courses
 from tests.learning.support import (
     complete_course,
     complete_lesson,
@@ -20,14 +22,26 @@ def test_course_without_a_quiz_cannot_be_published(admin_client):
     assert create_course(admin_client, questions=[])["code"] == "course_incomplete"
 
 
-def test_only_the_first_publication_notifies_staff(admin_client, teacher_client):
+def test_only_the_first_publication_notifies_staff(app, admin_client, teacher_client):
     course = create_course(admin_client, isPublished=False)
     for is_published in [True, False, True]:
         update_course(admin_client, course, isPublished=is_published)
+        run_job(app, announce_new_courses)
 
     notices = teacher_client.get("/api/v1/notices").json["items"]
 
     assert [notice["deepLink"] for notice in notices] == [f"app://course/{course['id']}"]
+
+
+def test_publication_notifies_neither_its_admin_nor_another_school(
+    app, admin_client, other_school_client
+):
+    create_course(admin_client)
+
+    run_job(app, announce_new_courses)
+
+    assert admin_client.get("/api/v1/notices").json["items"] == []
+    assert other_school_client.get("/api/v1/notices").json["items"] == []
 
 
 def test_teacher_cannot_read_the_answer_key(teacher_client, course):

@@ -51,6 +51,8 @@ class Course(TenantModel):
     is_published: Mapped[bool]
     # Staff are notified only at the first publication.
     first_published_at: Mapped[datetime | None]
+    # The admin who first published the course, until staff have been notified.
+    pending_announcer_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"), index=True)
 
     lessons: Mapped[list[CourseLesson]] = relationship(
         order_by=CourseLesson.order, cascade="all, delete-orphan", passive_deletes=True

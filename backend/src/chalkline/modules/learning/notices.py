@@ -1,28 +1,17 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import select
-
 from chalkline.common.clock import get_current_time
-from chalkline.infra.database import get_session
 from chalkline.modules.learning.models import Course
 from chalkline.modules.notices.models import NoticeCategory
 from chalkline.modules.notices.service import DeepLink, send_notice
-from chalkline.modules.users.models import User
 
 
-def announce_first_publication(course: Course, *, actor_id: UUID) -> None:
-    if not course.is_published or course.first_published_at:
-        return
-    course.first_published_at = get_current_time()
-    send_notice(
-        get_session().scalars(select(User.id)),
-        category=NoticeCategory.ACADEMIC,
-        title="New course",
-        body=course.title,
-        deep_link=DeepLink("course", course.id),
-        actor_id=actor_id,
-    )
+def schedule_announcement(course: Course, *, actor_id: UUID) -> None:
+    """At the first publication of `course`, leave its notices to `announce_new_courses`."""
+    if course.is_published and not course.first_published_at:
+        course.first_published_at = get_current_time()
+        course.pending_announcer_id = actor_id
 
 
 def notify_certificate_earners(

@@ -117,7 +117,7 @@ def get_managed_course(path: CoursePath) -> ManagedCourseResponse:
 @require_roles(Role.ADMIN)
 def create_course(body: SaveCourseRequest) -> ManagedCourseResponse:
     course = service.create_course(body)
-    notices.announce_first_publication(course, actor_id=get_current_user().id)
+    notices.schedule_announcement(course, actor_id=get_current_user().id)
     return ManagedCourseResponse.model_validate(course)
 
 
@@ -128,7 +128,7 @@ def update_course(path: CoursePath, body: SaveCourseRequest) -> ManagedCourseRes
     course = access.lock_course(path.course_id)
     service.update_course(course, body)
     awards.issue_earned_awards(admin.plan, progress.update_all_completions(course))
-    notices.announce_first_publication(course, actor_id=admin.id)
+    notices.schedule_announcement(course, actor_id=admin.id)
     return ManagedCourseResponse.model_validate(course)
 
 
