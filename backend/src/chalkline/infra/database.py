@@ -16,14 +16,13 @@ from sqlalchemy import (
     Executable,
     MetaData,
     Result,
-    SQLColumnExpression,
     Text,
     any_,
     create_engine,
     literal,
     make_url,
 )
-from sqlalchemy.orm import DeclarativeBase, Session, mapped_column, registry
+from sqlalchemy.orm import DeclarativeBase, InstrumentedAttribute, Session, mapped_column, registry
 
 PrimaryKey = Annotated[UUID, mapped_column(primary_key=True, default=uuid4)]
 # The ICU root collation orders by base letter first: adam, Émile, Zoe.
@@ -93,13 +92,13 @@ def get_session() -> Session:
 
 
 def build_any_condition(
-    column: SQLColumnExpression[Any], values: Iterable[object]
+    column: InstrumentedAttribute[Any], values: Iterable[object]
 ) -> ColumnElement[bool]:
     """Return `column.in_(values)` with one array parameter, for lists that grow with the school.
 
     psycopg parses a statement of more than 50 parameters again at every execution.
     """
-    return column == any_(literal(list(values), ARRAY(column.type)))  # type: ignore[attr-defined]
+    return column == any_(literal(list(values), ARRAY(column.type)))
 
 
 def fetch_rows(

@@ -43,7 +43,7 @@ def _build_upsert_statement() -> Executable:
     """Return the statement that stores one notice per element of the recipients' arrays."""
     columns = Notice.__table__.c
     recipient_names = ["school_id", "user_id", "push_at"]
-    content_names = [name for name in columns.keys() if name not in {"id", *recipient_names}]  # noqa: SIM118
+    content_names = [column.key for column in columns if column.key not in {"id", *recipient_names}]
     values = {
         "id": func.gen_random_uuid(),
         **{name: bindparam(f"new_{name}", type_=columns[name].type) for name in content_names},
