@@ -1,4 +1,4 @@
-import { IconButton, Row, spacing, Stack, Text, useIsNarrow, useTheme } from '@chalkline/ui';
+import { IconButton, Row, spacing, Stack, Text, useTheme } from '@chalkline/ui';
 import { useNavigation } from '@react-navigation/native';
 import { CaretLeftIcon } from 'phosphor-react-native/src/icons/CaretLeft';
 import type { PropsWithChildren, ReactNode } from 'react';
@@ -8,9 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ActiveTripBanner } from './ActiveTripBanner';
 import { ConnectionBanner } from './ConnectionBanner';
-
-/** The longest titles that fit on one line in the large type, beside two header actions. */
-const MAX_LARGE_TITLE_LENGTH = { narrow: 11, regular: 17 };
+import { ScreenTitle } from './ScreenTitle';
 
 export interface ScreenProps extends PropsWithChildren {
   title: string;
@@ -36,8 +34,6 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
   const isTab = navigation.getState()?.type === 'tab';
-  const maxLargeTitleLength = MAX_LARGE_TITLE_LENGTH[useIsNarrow() ? 'narrow' : 'regular'];
-  const hasLargeTitle = isTab && (!actions || title.length <= maxLargeTitleLength);
   // The tab bar already covers the bottom inset.
   const bottomInset = isTab ? 0 : insets.bottom;
 
@@ -59,9 +55,7 @@ export function Screen({
             />
           )}
           <Stack gap="none" isFlexible>
-            <Text variant={hasLargeTitle ? 'title' : 'section'} role="heading" numberOfLines={2}>
-              {title}
-            </Text>
+            <ScreenTitle title={title} isTab={isTab} hasActions={Boolean(actions)} />
             {subtitle ? <Text variant="detail">{subtitle}</Text> : null}
           </Stack>
           {actions && <Row gap="sm">{actions}</Row>}
