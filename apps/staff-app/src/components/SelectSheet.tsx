@@ -1,7 +1,6 @@
 import {
   GroupItem,
   ListRow,
-  SearchField,
   Sheet,
   Stack,
   Text,
@@ -11,10 +10,9 @@ import {
 } from '@chalkline/ui';
 import { FlashList } from '@shopify/flash-list';
 import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
-import { matchesSearch } from '../formatting/search';
-import { MAX_ITEMS_WITHOUT_SEARCH } from './use-list-search';
+import { MAX_ITEMS_WITHOUT_SEARCH, useListSearch } from './use-list-search';
 
 export interface SelectOption extends Option<string> {
   detail?: string;
@@ -35,22 +33,24 @@ export function SelectSheet({
   const hasSearch = listProps.options.length > MAX_ITEMS_WITHOUT_SEARCH;
   return (
     <Sheet title={title} isFullHeight={hasSearch} onDismiss={onDismiss}>
-      <OptionList {...listProps} hasSearch={hasSearch} />
+      <OptionList {...listProps} />
     </Sheet>
   );
 }
 
-function OptionList({
-  options,
-  selectedValue,
-  onSelect,
-  hasSearch,
-}: OptionListProps & { hasSearch: boolean }): ReactNode {
+function OptionList({ options, selectedValue, onSelect }: OptionListProps): ReactNode {
   const { color } = useTheme().hues.primary;
-  const [searchText, setSearchText] = useState('');
-  const matches = options.filter(({ label }) => matchesSearch(label, searchText));
+  const {
+    matches = [],
+    isSearching,
+    searchField,
+  } = useListSearch({
+    items: options,
+    label: 'Search',
+    getSearchText: ({ label }) => label,
+  });
   const emptyText = (
-    <Text hue="neutral">{searchText ? 'No matches.' : 'Nothing to choose yet.'}</Text>
+    <Text hue="neutral">{isSearching ? 'No matches.' : 'Nothing to choose yet.'}</Text>
   );
 
   function renderOption({ value, label, detail }: SelectOption, index: number): ReactElement {
@@ -68,12 +68,12 @@ function OptionList({
     );
   }
 
-  if (!hasSearch) {
+  if (!searchField) {
     return matches.length > 0 ? <Stack gap="none">{matches.map(renderOption)}</Stack> : emptyText;
   }
   return (
     <Stack isFlexible>
-      <SearchField label="Search" value={searchText} onChangeText={setSearchText} />
+      {searchField}
       <FlashList
         data={matches}
         renderItem={({ item, index }) => renderOption(item, index)}
