@@ -41,6 +41,7 @@ test('approvals', async ({ preview, page }) => {
   await preview.openSignedIn('demo', 'grace.okafor');
   await preview.captureScreen('approvals-home', 'Order lab goggles');
   await preview.pressButton('See all approvals');
+  await preview.captureScreen('approvals-pending', 'Order lab goggles');
   await preview.pressTab('Decided');
   await preview.captureScreen('approvals-decided', 'Rejected');
   await preview.pressTab('Pending');

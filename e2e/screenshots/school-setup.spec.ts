@@ -34,6 +34,10 @@ test('staff, settings and the timetable editor', async ({ preview }) => {
   await preview.captureScreen('console', '6 classes');
   await preview.pressButton('Settings');
   await preview.captureScreen('school-settings', 'United Kingdom');
+  await preview.pressButton(/^Country: /);
+  await preview.page.getByRole('searchbox').fill('united');
+  await preview.captureScreen('select-sheet-search', 'United States');
+  await preview.pressButton('Close');
   await preview.pressButton('Back');
   await preview.pressButton('Staff');
   await preview.captureScreen('users', 'Carmen Silva');
@@ -84,6 +88,12 @@ test('routes and stops', async ({ preview }) => {
   await preview.captureScreen('bus-routes', 'North Loop');
   await preview.pressButton('North Loop');
   await preview.captureScreen('bus-route', 'Orchard Way');
+  await preview.pressButton('Edit route');
+  await preview.captureScreen('bus-route-editor', 'Delete route');
+  await preview.pressButton(/^Driver: /);
+  await preview.captureScreen('select-sheet', 'Dina Haddad');
+  await preview.pressButton('Close');
+  await preview.pressButton('Back');
   await preview.pressButton('Reorder stops');
   await preview.captureScreen('stop-order', 'Stop 4');
   await preview.pressButton('Back');
